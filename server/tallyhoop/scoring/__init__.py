@@ -1,0 +1,1 @@
+"""Derives every statistic from a play log. Pure: no database, network or clock."""
