@@ -1,0 +1,28 @@
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { textVariants, type TextVariant } from '@/constants/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
+
+const MAX_BODY_FONT_SCALE = 2;
+/** Text that is already large scales less, as the system's own titles do. */
+const MAX_DISPLAY_FONT_SCALE = 1.3;
+const MIN_DISPLAY_FONT_SIZE = 17;
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+};
+
+export function AppText({ variant = 'body', color = 'text', align, style, ...rest }: AppTextProps) {
+  const { colors } = useTheme();
+  const isDisplay = textVariants[variant].fontSize >= MIN_DISPLAY_FONT_SIZE;
+  return (
+    <Text
+      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
+      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      {...rest}
+    />
+  );
+}

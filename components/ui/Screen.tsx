@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/contexts/ThemeContext';
+
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** The header, the offline banner and a body that fills the rest. The body does not scroll. */
+export function Screen({ children, ...headerProps }: PropsWithChildren<ScreenHeaderProps>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <OfflineBanner />
+      <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+}));

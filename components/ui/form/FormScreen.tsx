@@ -1,0 +1,70 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FORM_MAX_WIDTH, spacing } from '@/constants/tokens';
+import { createStyles } from '@/contexts/ThemeContext';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+
+import { Screen } from '../Screen';
+import { DraftCommitsContext, type CommitDraft } from './ChipListField';
+import { LeaveGuard } from './LeaveGuard';
+import { SubmitButton } from './SubmitButton';
+
+/** Keeps the focused input and its error above the footer, which moves up with the keyboard. */
+const KEYBOARD_BOTTOM_OFFSET = 128;
+
+type FormScreenProps<Values extends FieldValues, Output> = PropsWithChildren<{
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Saves, then navigates. A rejection is shown and the input is kept. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  submitLabel: string;
+}>;
+
+export function FormScreen<Values extends FieldValues, Output>(
+  props: FormScreenProps<Values, Output>,
+) {
+  const { title, form, onSubmit, submitLabel, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useFormSubmit(form, onSubmit);
+  const [draftCommits] = useState(() => new Set<CommitDraft>());
+
+  function submitForm() {
+    const commitResults = [...draftCommits].map((commitDraft) => commitDraft());
+    if (commitResults.every(Boolean)) submission.submit();
+    else submission.reportInvalidInput();
+  }
+
+  return (
+    <Screen title={title}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={[styles.column, styles.fields]}>
+          <DraftCommitsContext value={draftCommits}>{children}</DraftCommitsContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.column, styles.actions]}>
+            <SubmitButton {...submission} label={submitLabel} submit={submitForm} />
+          </View>
+        </View>
+      </KeyboardStickyView>
+      <LeaveGuard hasUnsavedInput={isDirty && !submission.isSubmitting} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center', padding: spacing.md },
+  fields: { gap: spacing.xl, paddingBottom: spacing.xxxl },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.page },
+  actions: { gap: spacing.sm },
+}));

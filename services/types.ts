@@ -1,0 +1,40 @@
+import type { AxiosAdapter, AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+
+export type TokenStore = {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+};
+
+export type LocalFile = { uri: string; name: string; mimeType: string };
+
+export type FileDownload = {
+  api: AxiosInstance;
+  path: string;
+  fileName: string;
+  mimeType: string;
+};
+
+export type DateTimeInputProps = {
+  label: string;
+  mode: 'date' | 'time';
+  value: Date;
+  onChange: (value: Date) => void;
+};
+
+/** Everything outside the app that an entry point hands to Root. */
+export type Services = {
+  /** The API's origin, without a trailing slash. Shared links use it too. */
+  apiUrl: string;
+  /** Replaces axios's network transport. */
+  httpAdapter?: AxiosAdapter;
+  tokenStore: TokenStore;
+  shareText(message: string): Promise<void>;
+  /** Downloads an API path with the session's token and opens the share sheet for the file. */
+  shareFile(download: FileDownload): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickDocument(mimeTypes: string[]): Promise<LocalFile | null>;
+  appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+};
