@@ -1,0 +1,1 @@
+"""Entry points and stand-ins for development and tests. Production never imports them."""

@@ -1,0 +1,51 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from tallyhoop.accounts.identity_provider import IdentityProvider
+from tallyhoop.body_limit import MEGABYTE, BodyLimitedApi
+from tallyhoop.database import Database
+from tallyhoop.error_handlers import add_error_handlers
+from tallyhoop.logs import RequestLogMiddleware
+from tallyhoop.rate_limits import RateLimiter
+from tallyhoop.redis_client import create_redis_client
+from tallyhoop.routes import ROUTERS
+from tallyhoop.schemas import ErrorResponse
+from tallyhoop.settings import Settings
+
+
+def create_api() -> FastAPI:
+    """Create the routes and their OpenAPI description, without any connection."""
+    app = BodyLimitedApi(
+        title="Tallyhoop",
+        version="0.1.0",
+        lifespan=open_resources,
+        max_body_size=MEGABYTE,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive pages load scripts from another host.
+        docs=None,
+    )
+    add_error_handlers(app)
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.database = Database(settings)
+    app.state.redis = create_redis_client(settings)
+    app.state.rate_limiter = RateLimiter(settings, app.state.redis)
+    app.state.identity_provider = IdentityProvider(settings)
+    return app
+
+
+@asynccontextmanager
+async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.redis.close()
+    app.state.database.engine.dispose()

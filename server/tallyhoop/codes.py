@@ -1,0 +1,16 @@
+"""Random codes that people read aloud and type: claim, invite, scorer and verification codes."""
+
+import secrets
+
+# No 0, 1, I, L, O or U, which are easily confused. Ten characters hold 49 bits.
+_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
+_CODE_LENGTH = 10
+
+
+def generate_code() -> str:
+    return "".join(secrets.choice(_ALPHABET) for _ in range(_CODE_LENGTH))
+
+
+def normalize_code(text: str) -> str:
+    """Return the stored form of a code that was typed in any case, spacing or hyphenation."""
+    return "".join(character for character in text.upper() if character.isalnum())
