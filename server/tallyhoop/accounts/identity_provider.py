@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from json import JSONDecodeError
 
 import httpx2
 import structlog
@@ -39,7 +38,8 @@ def _translate_provider_errors() -> Iterator[None]:
     except AuthlibBaseError as error:
         logger.warning("sign_in_refused", oauth_error=error.error)
         raise _build_refusal() from None
-    except (httpx2.HTTPError, JSONDecodeError) as error:
+    except (httpx2.HTTPError, ValueError) as error:
+        # Authlib raises ValueError for a reply that is not JSON.
         logger.error("identity_provider_unavailable", error_type=type(error).__name__)
         message = "Sign-in is unavailable for a moment. Try again."
         raise UnavailableError("provider_unavailable", message) from None
