@@ -1,0 +1,76 @@
+import { useRef } from 'react';
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Svg from 'react-native-svg';
+
+import { COURT, type ThreePointArc } from '@/constants/court';
+import { radius } from '@/constants/tokens';
+import { createStyles } from '@/contexts/ThemeContext';
+import { getCourtLocation, type CourtLocation } from '@/utils/court';
+
+import { CourtLines } from './CourtLines';
+import { ShotMarker, type CourtShot } from './ShotMarker';
+
+type HalfCourtProps = {
+  arc: ThreePointArc;
+  label: string;
+  shots: readonly CourtShot[];
+  /** In feet. */
+  markerRadius?: number;
+  /** The feet from the baseline that always show. A taller view shows more. */
+  visibleDepth?: number;
+  onPress?: (location: CourtLocation) => void;
+  /** Sizes the view. Without it the court fills the width and keeps its proportions. */
+  style?: StyleProp<ViewStyle>;
+};
+
+export function HalfCourt(props: HalfCourtProps) {
+  const { arc, label, shots, markerRadius = 0.9, visibleDepth = COURT.depth, onPress } = props;
+  const styles = useStyles();
+  const viewSize = useRef<{ width: number; height: number }>(null);
+
+  function handleRelease({ nativeEvent }: GestureResponderEvent) {
+    if (!viewSize.current) return;
+    const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+    onPress?.(getCourtLocation(point, viewSize.current, visibleDepth));
+  }
+
+  return (
+    <View
+      accessible
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      style={[styles.floor, props.style ?? { aspectRatio: COURT.width / visibleDepth }]}
+      onLayout={({ nativeEvent }) => {
+        viewSize.current = nativeEvent.layout;
+      }}
+      onStartShouldSetResponder={() => onPress !== undefined}
+      onResponderRelease={handleRelease}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${COURT.width} ${visibleDepth}`}
+          preserveAspectRatio="xMidYMin meet"
+        >
+          <CourtLines arc={arc} />
+          {shots.map((shot) => (
+            <ShotMarker key={shot.id} shot={shot} radius={markerRadius} />
+          ))}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  floor: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.courtFloor },
+  // Touches must land on the floor view, because their coordinates are relative to the target.
+  drawing: { pointerEvents: 'none' },
+}));

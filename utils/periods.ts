@@ -1,0 +1,27 @@
+type PeriodRules = { periods: number; periodMinutes: number; overtimeMinutes: number };
+
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
+const PERIOD_NOUNS: Record<number, string> = { 2: 'half', 4: 'quarter' };
+
+/** "4th", "OT" or "2OT". `periodCount` is the number of regulation periods. */
+export function getPeriodLabel(period: number, periodCount: number): string {
+  const overtimeNumber = period - periodCount;
+  if (overtimeNumber <= 0) return `${period}${ORDINAL_SUFFIXES[period] ?? 'th'}`;
+  return overtimeNumber === 1 ? 'OT' : `${overtimeNumber}OT`;
+}
+
+/** "4th quarter", "2nd half", "3rd period", "Overtime" or "2OT". */
+export function getPeriodName(period: number, periodCount: number): string {
+  if (period === periodCount + 1) return 'Overtime';
+  const label = getPeriodLabel(period, periodCount);
+  return period > periodCount ? label : `${label} ${PERIOD_NOUNS[periodCount] ?? 'period'}`;
+}
+
+/** "Halftime" or "End 3rd": the break that follows `period`. */
+export function getBreakLabel(period: number, periodCount: number): string {
+  return period * 2 === periodCount ? 'Halftime' : `End ${getPeriodLabel(period, periodCount)}`;
+}
+
+export function getPeriodSeconds(period: number, rules: PeriodRules): number {
+  return 60 * (period > rules.periods ? rules.overtimeMinutes : rules.periodMinutes);
+}
