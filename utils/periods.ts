@@ -1,5 +1,3 @@
-type PeriodRules = { periods: number; periodMinutes: number; overtimeMinutes: number };
-
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 const PERIOD_NOUNS: Record<number, string> = { 2: 'half', 4: 'quarter' };
 
@@ -20,8 +18,4 @@ export function getPeriodName(period: number, periodCount: number): string {
 /** "Halftime" or "End 3rd": the break that follows `period`. */
 export function getBreakLabel(period: number, periodCount: number): string {
   return period * 2 === periodCount ? 'Halftime' : `End ${getPeriodLabel(period, periodCount)}`;
-}
-
-export function getPeriodSeconds(period: number, rules: PeriodRules): number {
-  return 60 * (period > rules.periods ? rules.overtimeMinutes : rules.periodMinutes);
 }
