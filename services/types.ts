@@ -1,9 +1,12 @@
 import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { Schema } from '@/types/api';
+
+/** Holds the session token with its expiry and user, as JSON. */
 export type TokenStore = {
   read(): Promise<string | null>;
-  write(token: string): Promise<void>;
+  write(session: string): Promise<void>;
   clear(): Promise<void>;
 };
 
@@ -30,6 +33,8 @@ export type Services = {
   /** Replaces axios's network transport. */
   httpAdapter?: AxiosAdapter;
   tokenStore: TokenStore;
+  /** Shows the provider's sign-in page. Resolves to null when the user closes it. */
+  authorize(provider: Schema<'AuthProvider'>): Promise<Schema<'SignInRequest'> | null>;
   shareText(message: string): Promise<void>;
   /** Downloads an API path with the session's token and opens the share sheet for the file. */
   shareFile(download: FileDownload): Promise<void>;

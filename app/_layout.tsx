@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/components/Shell/CrashScreen';
+export { RootLayout as default } from '@/components/Shell/RootLayout';

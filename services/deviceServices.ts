@@ -1,0 +1,16 @@
+import { Share } from 'react-native';
+
+import { authorizeInBrowser } from './device/authorization';
+import { appendFile, pickDocument, shareFile } from './device/files';
+import { secureTokenStore } from './device/secureTokenStore';
+import type { Services } from './types';
+
+/** The services that the phone's own modules provide. */
+export const deviceServices: Omit<Services, 'apiUrl' | 'DateTimeInput'> = {
+  tokenStore: secureTokenStore,
+  authorize: authorizeInBrowser,
+  shareText: async (message) => void (await Share.share({ message })),
+  shareFile,
+  pickDocument,
+  appendFile,
+};
