@@ -1,0 +1,86 @@
+"""The lists of games on Home and on team pages."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func
+from sqlalchemy.orm import Session
+
+from tallyhoop.browse.schemas import GameListQuery, HomePage
+from tallyhoop.games.models import Game, GameStatus
+from tallyhoop.games.summary import GameSummary, build_game_summary, select_games
+from tallyhoop.orm import get_current_time
+from tallyhoop.pagination import load_page
+from tallyhoop.schemas import Page, PageQuery
+
+# A live game without activity, or a scheduled game that has not started, is listed this long.
+INACTIVITY_TIMEOUT = timedelta(hours=6)
+FEATURED_GAME_COUNT = 4
+MAX_FEATURED_MARGIN = 6
+HOME_LIVE_GAME_COUNT = 50
+HOME_OTHER_GAME_COUNT = 6
+
+
+def is_played_by(team_id: UUID) -> ColumnElement[bool]:
+    """Filter on `Game`."""
+    return (Game.home_team_id == team_id) | (Game.away_team_id == team_id)
+
+
+def select_games_by_status(*statuses: GameStatus) -> Select[Game]:
+    """Select final games latest first, and any others earliest first."""
+    start_order = Game.start_at.desc() if GameStatus.FINAL in statuses else Game.start_at.asc()
+    return select_games().where(Game.status.in_(statuses)).order_by(start_order, Game.id)
+
+
+def load_game_page(
+    session: Session, statement: Select[Game], *, page: PageQuery
+) -> Page[GameSummary]:
+    return load_page(session, statement, page=page, build_item=build_game_summary)
+
+
+def list_games(session: Session, *, query: GameListQuery) -> Page[GameSummary]:
+    """List the games in one status. Only a team's own list keeps its inactive games."""
+    if query.team_id is None:
+        statement = _select_listed_games(query.status)
+    else:
+        statement = select_games_by_status(query.status).where(is_played_by(query.team_id))
+    return load_game_page(session, statement, page=query)
+
+
+def load_home_page(session: Session) -> HomePage:
+    def list_first_games(status: GameStatus, limit: int) -> Page[GameSummary]:
+        return list_games(session, query=GameListQuery(status=status, limit=limit))
+
+    return HomePage(
+        featured=_list_featured_games(session),
+        live=list_first_games(GameStatus.LIVE, HOME_LIVE_GAME_COUNT),
+        upcoming=list_first_games(GameStatus.SCHEDULED, HOME_OTHER_GAME_COUNT),
+        finals=list_first_games(GameStatus.FINAL, HOME_OTHER_GAME_COUNT),
+    )
+
+
+def _select_listed_games(status: GameStatus) -> Select[Game]:
+    statement = select_games_by_status(status)
+    cutoff_time = get_current_time() - INACTIVITY_TIMEOUT
+    if status is GameStatus.LIVE:
+        return statement.where(Game.last_activity_at > cutoff_time)
+    if status is GameStatus.SCHEDULED:
+        return statement.where(Game.start_at > cutoff_time)
+    return statement
+
+
+def _list_featured_games(session: Session) -> list[GameSummary]:
+    """List close live games, those nearest their end first, and then upcoming event games."""
+    margin = func.abs(Game.home_score - Game.away_score)
+    close_games = (
+        _select_listed_games(GameStatus.LIVE)
+        .where(margin <= MAX_FEATURED_MARGIN)
+        .order_by(None)
+        .order_by(Game.periods - Game.clock_period, Game.start_at, Game.id)
+    )
+    event_games = _select_listed_games(GameStatus.SCHEDULED).where(Game.event_id.is_not(None))
+    games = [
+        *session.scalars(close_games.limit(FEATURED_GAME_COUNT)),
+        *session.scalars(event_games.limit(FEATURED_GAME_COUNT)),
+    ]
+    return [build_game_summary(game) for game in games[:FEATURED_GAME_COUNT]]
