@@ -4,6 +4,7 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 from structlog.dev import ConsoleRenderer
 
+from dev.receipt_verifier import FakeReceiptVerifier
 from tallyhoop.app import create_app
 from tallyhoop.logs import configure_logging
 from tallyhoop.settings import load_settings
@@ -11,7 +12,7 @@ from tallyhoop.settings import load_settings
 
 def create_development_app() -> ASGIApp:
     configure_logging(ConsoleRenderer(colors=False, pad_event_to=0))
-    app = create_app(load_settings())
+    app = create_app(load_settings(), receipt_verifier=FakeReceiptVerifier())
     # Only the browser build needs CORS. Wrapping the whole app covers its 500 responses too.
     return CORSMiddleware(
         app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]

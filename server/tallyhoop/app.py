@@ -4,9 +4,12 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from tallyhoop.accounts.identity_provider import IdentityProvider
+from tallyhoop.billing.receipts import ReceiptVerifier, UnconfiguredReceiptVerifier
 from tallyhoop.body_limit import MEGABYTE, BodyLimitedApi
 from tallyhoop.database import Database
 from tallyhoop.error_handlers import add_error_handlers
+from tallyhoop.jobs.broker import BackgroundEnqueuer
+from tallyhoop.jobs.service import DueJob
 from tallyhoop.logs import RequestLogMiddleware
 from tallyhoop.rate_limits import RateLimiter
 from tallyhoop.redis_client import create_redis_client
@@ -34,18 +37,24 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, *, receipt_verifier: ReceiptVerifier | None = None) -> FastAPI:
+    """Without a `receipt_verifier`, no receipt grants a subscription."""
     app = create_api()
     app.state.settings = settings
     app.state.database = Database(settings)
     app.state.redis = create_redis_client(settings)
     app.state.rate_limiter = RateLimiter(settings, app.state.redis)
     app.state.identity_provider = IdentityProvider(settings)
+    app.state.receipt_verifier = receipt_verifier or UnconfiguredReceiptVerifier()
+    app.state.job_enqueuer = BackgroundEnqueuer(settings)
+    app.state.database.add_commit_handler(DueJob, app.state.job_enqueuer.submit)
     return app
 
 
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    app.state.job_enqueuer.start()
     yield
+    app.state.job_enqueuer.stop()
     app.state.redis.close()
     app.state.database.engine.dispose()

@@ -1,0 +1,91 @@
+"""The alert rules. Scoring calls these in the transaction that locks and updates the game.
+
+They run no query unless a rule matches, and they never look at followers.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tallyhoop.alerts.models import AlertKind, GameAlert
+from tallyhoop.games.models import Game, GameStatus
+from tallyhoop.jobs.models import JobKind
+from tallyhoop.jobs.service import schedule_job
+from tallyhoop.orm import get_current_time
+from tallyhoop.scoring.log import LogEntry
+from tallyhoop.scoring.play_types import MADE_FIELD_GOAL_TYPES, PlayType
+
+CLOSE_FINISH_SECONDS = 120
+CLOSE_FINISH_MARGIN = 5
+BUZZER_SECONDS = 1
+# An older play or clock comes from a backlog, whose next batch may hold the end of the game.
+MAX_CLOSE_FINISH_AGE = timedelta(minutes=1)
+
+
+def record_play_alerts(
+    session: Session, *, game: Game, plays: Sequence[LogEntry], is_tip_off: bool
+) -> None:
+    """Call after the game's scores are updated. `plays` is the resolved log."""
+    if is_tip_off:
+        _record_alert(session, game, AlertKind.TIPOFF)
+    if not plays or plays[-1].type == PlayType.PERIOD_END:
+        return
+    play = plays[-1]
+    if _is_close_finish(game, period=play.period, clock_sec=play.clock_sec, at=play.device_ts):
+        _record_alert(session, game, AlertKind.CLOSE, period=play.period, clock_sec=play.clock_sec)
+
+
+def record_clock_alerts(session: Session, *, game: Game) -> None:
+    """Call after the game's clock is updated."""
+    period, clock_sec, device_ts = game.clock_period, game.clock_sec, game.clock_device_ts
+    if device_ts and _is_close_finish(game, period=period, clock_sec=clock_sec, at=device_ts):
+        _record_alert(session, game, AlertKind.CLOSE, period=period, clock_sec=clock_sec)
+
+
+def record_final_alert(session: Session, *, game: Game, plays: Sequence[LogEntry]) -> None:
+    """`plays` is the resolved log, and is empty for a result that an operator entered."""
+    is_buzzer = game.tracks_clock and any(
+        play.type in MADE_FIELD_GOAL_TYPES
+        and play.period == game.periods
+        and play.clock_sec <= BUZZER_SECONDS
+        for play in plays
+    )
+    period = max((play.period for play in plays), default=None)
+    _record_alert(session, game, AlertKind.FINAL, period=period, is_buzzer=is_buzzer)
+
+
+def _is_close_finish(game: Game, *, period: int, clock_sec: int, at: datetime) -> bool:
+    return (
+        game.status is GameStatus.LIVE
+        and game.tracks_clock
+        and not game.is_period_break
+        and period >= game.periods
+        and 0 < clock_sec <= CLOSE_FINISH_SECONDS
+        and abs(game.home_score - game.away_score) <= CLOSE_FINISH_MARGIN
+        and get_current_time() - at <= MAX_CLOSE_FINISH_AGE
+    )
+
+
+def _record_alert(
+    session: Session,
+    game: Game,
+    kind: AlertKind,
+    *,
+    period: int | None = None,
+    clock_sec: int | None = None,
+    is_buzzer: bool = False,
+) -> None:
+    """Store the alert and its job, unless the game already has an alert of `kind`."""
+    statement = insert(GameAlert).values(
+        game_id=game.id,
+        kind=kind,
+        is_buzzer=is_buzzer,
+        home_score=game.home_score,
+        away_score=game.away_score,
+        period=period,
+        clock_sec=clock_sec,
+    )
+    if session.scalar(statement.on_conflict_do_nothing().returning(GameAlert.id)) is not None:
+        schedule_job(session, kind=JobKind.DELIVER_GAME_ALERTS, subject_id=game.id)
