@@ -6,9 +6,7 @@ from tallyhoop.imports.roster.values import is_jersey, is_name
 from tallyhoop.imports.table import InvalidRowError, Row, find_column, split_header_words
 
 # Ignored, so that "Athlete First Name" matches and "Guardian First Name" does not.
-_PLAYER_WORDS = frozenset(
-    "athlete athletes child childs legal member members participant player players student".split()
-)
+_PLAYER_WORD = re.compile(r"(athlete|child|legal|member|participant|player|student)s?")
 _HEADER_SEARCH_DEPTH = 30
 
 # Each tuple lists headers by preference: "#" is a row counter where "Jersey" is also present.
@@ -105,7 +103,7 @@ def infer_columns(rows: list[Row]) -> RosterColumns:
 
 def _normalize_headers(row: Row) -> list[str | None]:
     return [
-        " ".join(word for word in words if word not in _PLAYER_WORDS) if words else None
+        " ".join(word for word in words if not _PLAYER_WORD.fullmatch(word)) if words else None
         for words in map(split_header_words, row.cells)
     ]
 

@@ -4,8 +4,8 @@ import re
 
 from tallyhoop.imports.table import InvalidRowError, Row
 
-_SURNAME_PARTICLES = frozenset(
-    "al bin da das de del della den der di dos du el la las le los st. ten ter van von".split()
+_SURNAME_PARTICLE = re.compile(
+    r"al|bin|d[aeiu]|d[ao]s|de[lnr]|della|el|l[ae]|l[ao]s|st\.|te[nr]|v[ao]n"
 )
 _SUFFIXES = frozenset({"jr", "jr.", "sr", "sr.", "ii", "iii", "iv"})
 _MISSING_JERSEYS = frozenset({"", "-", "--", "–", "—", "?", "n/a", "na", "none", "null", "tbd"})
@@ -27,7 +27,7 @@ def parse_jersey(row: Row, cell: str) -> str:
 
 
 def is_name(cell: str) -> bool:
-    return any(map(str.isalpha, cell)) and re.search(r"[0-9@:]", cell) is None
+    return any(map(str.isalpha, cell)) and re.search(r"[0-9@:<>*=]", cell) is None
 
 
 def split_full_name(row: Row, full_name: str) -> tuple[str, str]:
@@ -56,7 +56,7 @@ def _find_surname_index(words: list[str]) -> int | None:
     if len(name_words) <= 2:
         return 1
     for index, word in enumerate(name_words[1:-1], start=1):
-        if word in _SURNAME_PARTICLES:
+        if _SURNAME_PARTICLE.fullmatch(word):
             return index
     has_only_middle_initials = all(len(word.rstrip(".")) == 1 for word in name_words[1:-1])
     return len(name_words) - 1 if has_only_middle_initials else None
