@@ -17,9 +17,15 @@ TEXT_FORMS = {
     "title and totals": f"Lakeside Owls 12U,,\n,,\n{PLAIN_CSV}Totals,,\nExported 1/9/2027\n",
     "no header": PLAIN_CSV.partition("\n")[2],
     "no header, jersey first": "00,Inés Peña-Ruiz\n0,Ada O'Neal\n21,Jo Ann de la Torre",
-    "no header, positions": "00\tInés\tPeña-Ruiz\tG\n0\tAda\tO'Neal\tPF\n21\tJo Ann\tde la Torre\tC",
-    "one name column": '#,Player\'s Name\n00,"Peña-Ruiz, Inés"\n0,Ada O\'Neal\n21,"de la Torre, Jo Ann"',
-    "row counter": "#,Name,Uniform Number\n1,Inés Peña-Ruiz,00\n2,Ada O'Neal,0\n3,Jo Ann de la Torre,21",
+    "no header, positions": (
+        "00\tInés\tPeña-Ruiz\tG\n0\tAda\tO'Neal\tPF\n21\tJo Ann\tde la Torre\tC"
+    ),
+    "one name column": (
+        '#,Player\'s Name\n00,"Peña-Ruiz, Inés"\n0,Ada O\'Neal\n21,"de la Torre, Jo Ann"'
+    ),
+    "row counter": (
+        "#,Name,Uniform Number\n1,Inés Peña-Ruiz,00\n2,Ada O'Neal,0\n3,Jo Ann de la Torre,21"
+    ),
     "spreadsheet jerseys": PLAIN_CSV.replace(",00", ',="00"').replace(",21", ",21.0"),
     "registration export": (
         "Parent First Name,Parent Last Name,Athlete First Name,Athlete Last Name,#,Non-Player\n"
@@ -30,7 +36,9 @@ TEXT_FORMS = {
     "typed, jersey last": "• Inés Peña-Ruiz #00\n• Ada O'Neal (0)\n• Jo Ann de la Torre - 21",
     "typed, last name first": "00 Peña-Ruiz, Inés\n0 O'Neal, Ada\n21 de la Torre, Jo Ann",
     "typed, numbered": "1. Inés Peña-Ruiz 00\n2. Ada O'Neal 0\n3. Jo Ann de la Torre 21",
-    "typed, with a title": "Lakeside Owls\n\n00 Inés Peña-Ruiz\n0 Ada O'Neal\n21 Jo Ann de la Torre",
+    "typed, with a title": (
+        "Lakeside Owls\n\n00 Inés Peña-Ruiz\n0 Ada O'Neal\n21 Jo Ann de la Torre"
+    ),
     "typed, with a header": "No. Name\n00 Inés Peña-Ruiz\n0 Ada O'Neal\n21 Jo Ann de la Torre",
 }
 

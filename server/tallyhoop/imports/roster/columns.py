@@ -1,5 +1,6 @@
 """Finds which columns of a roster hold the names and the jersey."""
 
+import re
 from dataclasses import dataclass
 
 from tallyhoop.imports.roster.values import is_jersey, is_name
