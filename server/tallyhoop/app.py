@@ -10,6 +10,7 @@ from tallyhoop.database import Database
 from tallyhoop.error_handlers import add_error_handlers
 from tallyhoop.jobs.broker import BackgroundEnqueuer
 from tallyhoop.jobs.service import DueJob
+from tallyhoop.live.hub import open_game_hub
 from tallyhoop.logs import RequestLogMiddleware
 from tallyhoop.rate_limits import RateLimiter
 from tallyhoop.redis_client import create_redis_client
@@ -54,7 +55,8 @@ def create_app(settings: Settings, *, receipt_verifier: ReceiptVerifier | None =
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.job_enqueuer.start()
-    yield
+    async with open_game_hub(app.state.settings, app.state.database) as app.state.game_hub:
+        yield
     app.state.job_enqueuer.stop()
     app.state.redis.close()
     app.state.database.engine.dispose()

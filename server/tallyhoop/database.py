@@ -23,6 +23,11 @@ def emit_after_commit(session: Session, message: object) -> None:
     session.info[_MESSAGES_KEY].append(message)
 
 
+def use_one_snapshot(session: Session) -> None:
+    """Make all reads of `session` see the same data. It must not have run a query yet."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 class Database:
     def __init__(self, settings: Settings) -> None:
         self.engine = create_engine(

@@ -54,6 +54,7 @@ def upgrade() -> None:
             clock_device_ts timestamptz,
             home_score integer NOT NULL,
             away_score integer NOT NULL,
+            current_period integer NOT NULL,
             is_period_break boolean NOT NULL,
             last_activity_at timestamptz,
             game_version integer NOT NULL,

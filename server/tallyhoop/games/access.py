@@ -32,12 +32,16 @@ def get_game_or_raise(session: Session, *, game_id: UUID) -> Game:
     return game
 
 
-def get_public_game_or_raise(session: Session, *, slug_or_id: str) -> Game:
+def has_slug_or_id(slug_or_id: str) -> ColumnElement[bool]:
+    """Filter on `Game`."""
     try:
-        condition = Game.id == UUID(slug_or_id)
+        return Game.id == UUID(slug_or_id)
     except ValueError:
-        condition = Game.share_slug == slug_or_id
-    game = session.scalar(select_games().where(condition))
+        return Game.share_slug == slug_or_id
+
+
+def get_public_game_or_raise(session: Session, *, slug_or_id: str) -> Game:
+    game = session.scalar(select_games().where(has_slug_or_id(slug_or_id)))
     if game is None:
         raise NotFoundError("game")
     return game

@@ -65,6 +65,8 @@ class Game(RuleColumns, Base):
     # Caches of the play log, written in the transaction that changes it.
     home_score: Mapped[int] = mapped_column(default=0)
     away_score: Mapped[int] = mapped_column(default=0)
+    # The period in play, or during a break the one that ended.
+    current_period: Mapped[int] = mapped_column(default=1)
     is_period_break: Mapped[bool] = mapped_column(default=False)
     last_activity_at: Mapped[datetime | None]
 

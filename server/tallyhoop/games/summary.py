@@ -55,6 +55,7 @@ class GameSummary(ApiModel):
     period_minutes: int
     tracks_clock: bool
     clock: GameClock | None = None
+    current_period: int
     is_period_break: bool
     last_activity_at: datetime | None
     finalized_at: datetime | None

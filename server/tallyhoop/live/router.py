@@ -1,3 +1,55 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
+from sse_starlette import EventSourceResponse
+
+from tallyhoop.live.dependencies import PublicGameView, get_game_hub
+from tallyhoop.live.encoding import build_heartbeat_event
+from tallyhoop.live.schemas import GameDocument, GameFeed, StreamHeartbeat
+from tallyhoop.orm import get_current_time
+
+HEARTBEAT_INTERVAL_SECONDS = 15
+# FastAPI would otherwise describe the stream's refusals with the stream's media type.
+_JSON_ERROR = {
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
+}
 
 router = APIRouter(tags=["live"])
+
+
+@router.get("/games/{slug_or_id}/box", response_model=GameDocument)
+async def get_game_box(slug_or_id: str, request: Request) -> Response:
+    """The `X-Server-Time` header lets a device correct its own clock."""
+    document = await get_game_hub(request).reader.read_document(slug_or_id)
+    headers = {
+        "Cache-Control": "no-store",
+        "X-Server-Time": get_current_time().isoformat(timespec="milliseconds"),
+    }
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return Response(document.json, headers=headers, media_type="application/json")
+    headers["Content-Encoding"] = "gzip"
+    return Response(document.gzipped_json, headers=headers, media_type="application/json")
+
+
+@router.get(
+    "/games/{slug_or_id}/stream",
+    response_class=EventSourceResponse,
+    responses={
+        200: {"model": GameDocument | StreamHeartbeat},
+        "4XX": _JSON_ERROR,
+        "5XX": _JSON_ERROR,
+    },
+)
+async def stream_game(slug_or_id: str, request: Request) -> EventSourceResponse:
+    """Sends a `heartbeat` event on connect and every 15 seconds, and a `game` event on connect
+    and for each new version. The stream closes when the game is deleted."""
+    hub = get_game_hub(request)
+    return EventSourceResponse(
+        hub.stream_events(await hub.reader.read_document(slug_or_id)),
+        ping=HEARTBEAT_INTERVAL_SECONDS,
+        ping_message_factory=build_heartbeat_event,
+    )
+
+
+@router.get("/games/{slug_or_id}/feed")
+def get_game_feed(view: PublicGameView, response: Response) -> GameFeed:
+    response.headers["Cache-Control"] = "no-store"
+    return view.build_feed()

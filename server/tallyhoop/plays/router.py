@@ -1,3 +1,116 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query, status
+
+from tallyhoop.accounts.dependencies import CurrentUser
+from tallyhoop.dependencies import AppRateLimiter, DatabaseSession
+from tallyhoop.games.dependencies import OwnedGame, ScorableGame
+from tallyhoop.games.summary import GameSummary, build_game_summary
+from tallyhoop.pagination import Pagination
+from tallyhoop.plays import devices, finalization, scorer_games, upload
+from tallyhoop.plays.dependencies import LockedOwnedGame, LockedScorableGame
+from tallyhoop.plays.schemas import (
+    ClockUpdate,
+    FinalizePreview,
+    FinalizeRequest,
+    GameLog,
+    GameLogQuery,
+    PlayBatch,
+    PlayBatchResult,
+    Reopening,
+    ReopenRequest,
+    ScorerGame,
+    TakeOver,
+    Tracking,
+)
+from tallyhoop.schemas import Page
 
 router = APIRouter(tags=["plays"])
+
+
+@router.post("/games/{game_id}/plays")
+def upload_plays(
+    batch: PlayBatch, game: LockedScorableGame, user: CurrentUser, session: DatabaseSession
+) -> PlayBatchResult:
+    return upload.upload_batch(session, game=game, user=user, batch=batch)
+
+
+@router.get("/games/{game_id}/log")
+def get_game_log(
+    query: Annotated[GameLogQuery, Query()],
+    game: ScorableGame,
+    user: CurrentUser,
+    session: DatabaseSession,
+) -> GameLog:
+    return scorer_games.load_game_log(session, game=game, user=user, query=query)
+
+
+@router.put("/games/{game_id}/clock")
+def set_game_clock(
+    clock: ClockUpdate, game: LockedScorableGame, session: DatabaseSession
+) -> GameSummary:
+    upload.set_clock(session, game=game, clock=clock)
+    return build_game_summary(game)
+
+
+@router.put("/games/{game_id}/tracking")
+def set_game_tracking(
+    tracking: Tracking, game: LockedScorableGame, session: DatabaseSession
+) -> GameSummary:
+    upload.set_tracking(session, game=game, tracking=tracking)
+    return build_game_summary(game)
+
+
+@router.get("/me/games")
+def list_scorer_games(
+    page: Pagination, user: CurrentUser, session: DatabaseSession
+) -> Page[ScorerGame]:
+    return scorer_games.list_scorer_games(session, user=user, page=page)
+
+
+@router.post("/games/{game_id}/take-over", status_code=status.HTTP_204_NO_CONTENT)
+def take_over_device(
+    take_over: TakeOver, game: LockedScorableGame, user: CurrentUser, session: DatabaseSession
+) -> None:
+    devices.take_over_device(session, game_id=game.id, user=user, take_over=take_over)
+
+
+@router.get("/games/{game_id}/finalize")
+def get_finalize_preview(game: ScorableGame) -> FinalizePreview:
+    return finalization.build_finalize_preview(game)
+
+
+@router.post("/games/{game_id}/finalize")
+def finalize_game(
+    body: FinalizeRequest,
+    game: LockedScorableGame,
+    user: CurrentUser,
+    session: DatabaseSession,
+    rate_limiter: AppRateLimiter,
+) -> GameSummary:
+    finalization.finalize_game(
+        session,
+        game=game,
+        user=user,
+        reviewed_play_count=body.play_count,
+        rate_limiter=rate_limiter,
+    )
+    return build_game_summary(game)
+
+
+@router.post("/games/{game_id}/reopen")
+def reopen_game(
+    game: LockedOwnedGame,
+    user: CurrentUser,
+    session: DatabaseSession,
+    body: ReopenRequest | None = None,
+) -> GameSummary:
+    finalization.reopen_game(session, game=game, user=user, reason=body.reason if body else "")
+    return build_game_summary(game)
+
+
+@router.get("/games/{game_id}/reopenings")
+def list_game_reopenings(
+    page: Pagination, game: OwnedGame, session: DatabaseSession
+) -> Page[Reopening]:
+    return finalization.list_reopenings(session, game_id=game.id, page=page)

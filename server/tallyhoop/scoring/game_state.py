@@ -1,10 +1,12 @@
-"""The scoreboard's counters: team fouls and timeouts."""
+"""The scoreboard's state: team fouls, timeouts and breaks."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 from tallyhoop.scoring.log import LogEntry
-from tallyhoop.scoring.play_types import FOUL_TYPES, PlayType
+from tallyhoop.scoring.play_types import FOUL_TYPES, SUBSTITUTION_TYPES, PlayType
 from tallyhoop.scoring.rules import ScoringRules
+
+_BREAK_TYPES = SUBSTITUTION_TYPES | {PlayType.TIMEOUT, PlayType.SCORE_ADJUSTMENT}
 
 
 def count_team_fouls(
@@ -26,3 +28,9 @@ def count_timeouts_left(
 ) -> int:
     used_count = [play.type for play in plays if play.team_id == team_id].count(PlayType.TIMEOUT)
     return max(0, rules.get_timeout_allowance(period) - used_count)
+
+
+def find_ended_period(plays: Sequence[LogEntry]) -> int | None:
+    """Return the period of the last `period_end`, unless play has resumed since."""
+    last_play = next((play for play in reversed(plays) if play.type not in _BREAK_TYPES), None)
+    return last_play.period if last_play and last_play.type == PlayType.PERIOD_END else None

@@ -42,3 +42,17 @@ class ScoringRules:
 
     def get_timeout_allowance(self, period: int) -> int:
         return self.timeout_count + self.count_overtimes(period) * self.overtime_timeout_count
+
+    def format_period(self, period: int) -> str:
+        """Return a label such as "2nd quarter", "1st half", "OT" or "2OT"."""
+        if overtime_count := self.count_overtimes(period):
+            return "OT" if overtime_count == 1 else f"{overtime_count}OT"
+        period_name = {2: "half", 4: "quarter"}.get(self.periods, "period")
+        return f"{format_ordinal(period)} {period_name}"
+
+
+def format_ordinal(number: int) -> str:
+    if number % 100 in (11, 12, 13):
+        return f"{number}th"
+    suffix = {1: "st", 2: "nd", 3: "rd"}.get(number % 10, "th")
+    return f"{number}{suffix}"

@@ -1,0 +1,36 @@
+import gzip
+from dataclasses import dataclass
+from functools import cached_property
+from uuid import UUID
+
+from sse_starlette import ServerSentEvent
+
+from tallyhoop.live.schemas import GameDocument, StreamHeartbeat
+from tallyhoop.orm import get_current_time
+
+
+@dataclass(frozen=True)
+class EncodedDocument:
+    """One version of a game's document. Each encoding is made once and shared by all viewers."""
+
+    game_id: UUID
+    game_version: int
+    json: bytes
+
+    @cached_property
+    def gzipped_json(self) -> bytes:
+        return gzip.compress(self.json, compresslevel=6)
+
+    @cached_property
+    def stream_event(self) -> bytes:
+        event = ServerSentEvent(self.json.decode(), event="game", id=str(self.game_version))
+        return event.encode()
+
+
+def encode_document(document: GameDocument) -> EncodedDocument:
+    return EncodedDocument(document.id, document.game_version, document.model_dump_json().encode())
+
+
+def build_heartbeat_event() -> ServerSentEvent:
+    heartbeat = StreamHeartbeat(server_time=get_current_time())
+    return ServerSentEvent(heartbeat.model_dump_json(), event="heartbeat")
