@@ -19,7 +19,7 @@ def build_session_expired_error() -> UnauthenticatedError:
 
 def create_session_token(settings: Settings, user_id: UUID) -> str:
     claims = {"sub": str(user_id), "exp": get_current_time() + SESSION_LIFETIME}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> UUID:
@@ -27,10 +27,14 @@ def decode_session_token(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            _load_signing_key(settings),
             algorithms=[_ALGORITHM],
             options={"require": ["sub", "exp"]},
         )
     except jwt.InvalidTokenError:
         raise build_session_expired_error() from None
     return UUID(claims["sub"])
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), _ALGORITHM)
