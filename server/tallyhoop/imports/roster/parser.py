@@ -21,7 +21,7 @@ from tallyhoop.schemas import MAX_NAME_LENGTH
 
 _STAFF_ROLE = re.compile(r"\b(coach|staff|manager|trainer|admin|parent|guardian|volunteer)", re.I)
 _SUMMARY_LABEL = re.compile(r"(grand |team |sub)?(totals?|averages?|opponents?|team|sum)\b", re.I)
-_NOTE_WORD = re.compile(r"\b(roster|coach(es)?|players|staff|exported|generated|report)\b", re.I)
+_NOTE_WORD = re.compile(r"\b(roster|coach(es)?|players|names?|staff|exported|report)\b", re.I)
 _AFFIRMATIVE_VALUES = frozenset({"y", "yes", "true", "1", "x"})
 
 
@@ -66,13 +66,13 @@ def _remove_title(rows: list[Row]) -> list[Row]:
 
 def _is_player_row(row: Row, columns: RosterColumns) -> bool:
     name_indexes = (columns.first_name, columns.last_name, columns.full_name)
-    has_name = any(row.get_cell(index) for index in name_indexes)
-    if not has_name or is_roster_header(row) or _is_staff_row(row, columns):
+    name_cells = Row(row.number, [row.get_cell(index) for index in name_indexes])
+    if not name_cells.filled_cells or is_roster_header(name_cells) or _is_staff_row(row, columns):
         return False
     first_cell = row.filled_cells[0]
     if _SUMMARY_LABEL.match(first_cell) and not is_jersey(row.get_cell(columns.jersey)):
         return False
-    if any(_SUMMARY_LABEL.fullmatch(row.get_cell(index)) for index in name_indexes):
+    if any(map(_SUMMARY_LABEL.fullmatch, name_cells.cells)):
         return False
     is_note = not is_name(first_cell) or _NOTE_WORD.search(first_cell) is not None
     return len(row.filled_cells) > 1 or not is_note
