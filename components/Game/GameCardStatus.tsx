@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ClockText } from '@/components/Clock/ClockText';
+import { AppText } from '@/components/ui/AppText';
+import { LivePill } from '@/components/ui/LivePill';
+import { spacing } from '@/constants/tokens';
+import { getServerTime } from '@/store/serverTimeStore';
+import { isInProgress, type GameStatusText } from '@/utils/gameStatus';
+
+export function GameCardStatus({ phase, label, detail, clock }: GameStatusText) {
+  if (isInProgress(phase)) {
+    return (
+      <View style={styles.liveStatus}>
+        <LivePill />
+        <AppText variant="captionMedium" color={phase === 'break' ? 'red' : 'text'} align="center">
+          {clock ? `${label} · ` : label}
+          {clock && (
+            <ClockText clock={clock} getNowMs={getServerTime} variant="captionMedium" color="red" />
+          )}
+        </AppText>
+      </View>
+    );
+  }
+  const isScheduled = phase === 'scheduled';
+  return (
+    <>
+      <AppText
+        variant={isScheduled ? 'caption' : 'bodyMedium'}
+        color="textSecondary"
+        align="center"
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={isScheduled ? 'bodyMedium' : 'caption'}
+        color={isScheduled ? 'text' : 'textSecondary'}
+        align="center"
+      >
+        {detail}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ liveStatus: { alignItems: 'center', gap: spacing.xs } });
