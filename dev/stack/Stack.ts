@@ -31,6 +31,8 @@ export class Stack {
   readonly apiUrl: string;
   readonly publicUrl: string;
   readonly mailDirectory: string;
+  /** The push fake appends each send to this file as a line of JSON. */
+  readonly pushLogPath: string;
   readonly api: ManagedProcess;
   readonly worker: ManagedProcess;
   readonly smtp: ManagedProcess;
@@ -45,6 +47,7 @@ export class Stack {
     this.publicUrl = `http://${publicHost}:${ports.api}`;
     this.issuer = `http://${LOOPBACK_HOST}:${ports.identityProvider}`;
     this.mailDirectory = path.join(runDirectory, 'mail');
+    this.pushLogPath = path.join(runDirectory, 'pushes.jsonl');
     this.environment = this.buildEnvironment();
 
     this.api = this.addApiProcess('api', ports.api);
@@ -112,6 +115,9 @@ export class Stack {
       SIGN_IN_ATTEMPTS_PER_MINUTE: '100000',
       SMTP_HOST: LOOPBACK_HOST,
       SMTP_PORT: String(this.options.ports.smtp),
+      SMTP_SECURITY: 'none',
+      MAIL_SENDER: 'Tallyhoop <sheets@example.com>',
+      PUSH_LOG_PATH: this.pushLogPath,
       ...this.options.environment,
     };
   }

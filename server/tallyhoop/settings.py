@@ -1,8 +1,8 @@
 """Process configuration, read from environment variables of the same names in upper case."""
 
-from typing import Annotated
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, NameEmail, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Origin = Annotated[
@@ -40,10 +40,33 @@ class Settings(DatabaseSettings):
     android_certificate_fingerprints: list[str] = []
 
 
+class WorkerSettings(Settings):
+    smtp_host: str = Field(min_length=1)
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: NameEmail
+    # The wait before the first of three retries. Each later wait is four times as long.
+    mail_retry_delay_seconds: float = Field(default=60, ge=0)
+    job_sweep_interval_seconds: float = Field(default=5, gt=0)
+
+
+LoadedSettings = TypeVar("LoadedSettings", bound=Settings)
+
+
 def load_settings() -> Settings:
+    return _load_or_exit(Settings)
+
+
+def load_worker_settings() -> WorkerSettings:
+    return _load_or_exit(WorkerSettings)
+
+
+def _load_or_exit(settings_class: type[LoadedSettings]) -> LoadedSettings:
     """Read the environment, or exit with one line that names each missing or invalid variable."""
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

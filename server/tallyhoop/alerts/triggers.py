@@ -6,7 +6,7 @@ They run no query unless a rule matches, and they never look at followers.
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from tallyhoop.alerts.models import AlertKind, GameAlert
@@ -78,14 +78,18 @@ def _record_alert(
     is_buzzer: bool = False,
 ) -> None:
     """Store the alert and its job, unless the game already has an alert of `kind`."""
-    statement = insert(GameAlert).values(
-        game_id=game.id,
-        kind=kind,
-        is_buzzer=is_buzzer,
-        home_score=game.home_score,
-        away_score=game.away_score,
-        period=period,
-        clock_sec=clock_sec,
+    # ON CONFLICT would wait for a worker that is delivering the stored alert.
+    if session.scalar(select(exists().where(GameAlert.game_id == game.id, GameAlert.kind == kind))):
+        return
+    session.add(
+        GameAlert(
+            game_id=game.id,
+            kind=kind,
+            is_buzzer=is_buzzer,
+            home_score=game.home_score,
+            away_score=game.away_score,
+            period=period,
+            clock_sec=clock_sec,
+        )
     )
-    if session.scalar(statement.on_conflict_do_nothing().returning(GameAlert.id)) is not None:
-        schedule_job(session, kind=JobKind.DELIVER_GAME_ALERTS, subject_id=game.id)
+    schedule_job(session, kind=JobKind.DELIVER_GAME_ALERTS, subject_id=game.id)

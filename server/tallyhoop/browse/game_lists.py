@@ -41,7 +41,7 @@ def load_game_page(
 def list_games(session: Session, *, query: GameListQuery) -> Page[GameSummary]:
     """List the games in one status. Only a team's own list keeps its inactive games."""
     if query.team_id is None:
-        statement = _select_listed_games(query.status)
+        statement = select_listed_games(query.status)
     else:
         statement = select_games_by_status(query.status).where(is_played_by(query.team_id))
     return load_game_page(session, statement, page=query)
@@ -59,7 +59,7 @@ def load_home_page(session: Session) -> HomePage:
     )
 
 
-def _select_listed_games(status: GameStatus) -> Select[Game]:
+def select_listed_games(status: GameStatus) -> Select[Game]:
     statement = select_games_by_status(status)
     cutoff_time = get_current_time() - INACTIVITY_TIMEOUT
     if status is GameStatus.LIVE:
@@ -73,12 +73,12 @@ def _list_featured_games(session: Session) -> list[GameSummary]:
     """List close live games, those nearest their end first, and then upcoming event games."""
     margin = func.abs(Game.home_score - Game.away_score)
     close_games = (
-        _select_listed_games(GameStatus.LIVE)
+        select_listed_games(GameStatus.LIVE)
         .where(margin <= MAX_FEATURED_MARGIN)
         .order_by(None)
         .order_by(Game.periods - Game.clock_period, Game.start_at, Game.id)
     )
-    event_games = _select_listed_games(GameStatus.SCHEDULED).where(Game.event_id.is_not(None))
+    event_games = select_listed_games(GameStatus.SCHEDULED).where(Game.event_id.is_not(None))
     games = [
         *session.scalars(close_games.limit(FEATURED_GAME_COUNT)),
         *session.scalars(event_games.limit(FEATURED_GAME_COUNT)),

@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
@@ -14,6 +15,11 @@ class FollowTargetType(StrEnum):
     GAME = "game"
     TEAM = "team"
     EVENT = "event"
+
+
+class FollowTarget(NamedTuple):
+    type: FollowTargetType
+    id: UUID
 
 
 class AlertToggleColumns:
@@ -44,6 +50,15 @@ class Follow(AlertToggleColumns, Base):
     game: Mapped[Game | None] = relationship(lazy="raise_on_sql")
     team: Mapped[Team | None] = relationship(lazy="raise_on_sql")
     event: Mapped[Event | None] = relationship(lazy="raise_on_sql")
+
+    @property
+    def target(self) -> FollowTarget:
+        if self.game_id:
+            return FollowTarget(FollowTargetType.GAME, self.game_id)
+        if self.team_id:
+            return FollowTarget(FollowTargetType.TEAM, self.team_id)
+        assert self.event_id is not None
+        return FollowTarget(FollowTargetType.EVENT, self.event_id)
 
 
 class AlertDefaults(AlertToggleColumns, Base):

@@ -1,10 +1,12 @@
 """The public summary of a game, which every list and page embeds."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import QueryableAttribute, joinedload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from tallyhoop.games.models import Game, GameStatus, ResultType
 from tallyhoop.schemas import ApiModel
@@ -61,13 +63,22 @@ class GameSummary(ApiModel):
     finalized_at: datetime | None
 
 
-def select_games() -> Select[Game]:
-    """Select games with the relationships that `build_game_summary` reads."""
-    return select(Game).options(
+def _build_game_options() -> list[Any]:
+    """Build the loader options for the relationships that `build_game_summary` reads."""
+    return [
         joinedload(Game.home_team, innerjoin=True),
         joinedload(Game.away_team, innerjoin=True),
         joinedload(Game.event),
-    )
+    ]
+
+
+def select_games() -> Select[Game]:
+    return select(Game).options(*_build_game_options())
+
+
+def load_game_relationships(relationship: QueryableAttribute[Any]) -> ORMOption:
+    """Load another model's `relationship` to a game as `select_games` would."""
+    return joinedload(relationship).options(*_build_game_options())
 
 
 def build_game_clock(game: Game) -> GameClock | None:

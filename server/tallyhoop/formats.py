@@ -1,0 +1,33 @@
+"""Formats numbers and times for alerts, mail, PDFs and web pages."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+NO_VALUE = "–"
+
+
+def format_clock(seconds: int | None) -> str:
+    return NO_VALUE if seconds is None else f"{seconds // 60}:{seconds % 60:02d}"
+
+
+def format_plus_minus(value: int | None) -> str:
+    if value is None:
+        return NO_VALUE
+    return f"{value:+}" if value else "0"
+
+
+def format_percentage(made: int, attempted: int) -> str:
+    return f"{made / attempted:.0%}" if attempted else NO_VALUE
+
+
+def format_local_date(timestamp: datetime, time_zone: str) -> str:
+    """Return a date such as "Sat, Jan 9, 2027"."""
+    local = timestamp.astimezone(ZoneInfo(time_zone))
+    return f"{local:%a, %b} {local.day}, {local.year}"
+
+
+def format_local_time(timestamp: datetime, time_zone: str) -> str:
+    """Return a time such as "Sat, Jan 9, 2027 at 4:05 PM CST"."""
+    local = timestamp.astimezone(ZoneInfo(time_zone))
+    clock_time = f"{local.hour % 12 or 12}:{local:%M %p %Z}"
+    return f"{format_local_date(timestamp, time_zone)} at {clock_time}"
