@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTH, MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
+import { CONTENT_MAX_WIDTH, fonts, MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
 import { goBack } from '@/utils/navigation';
 
 import { AppText } from './AppText';
@@ -50,7 +50,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
               variant={isTabRoot ? 'display' : 'heading'}
               color={contentColor}
               numberOfLines={1}
-              style={(isTabRoot || isColored) && styles.uppercase}
+              style={isTabRoot ? styles.uppercase : isColored && styles.coloredTitle}
             >
               {title}
             </AppText>
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   tabRootTitle: { flexGrow: 1, paddingLeft: spacing.sm },
   uppercase: { textTransform: 'uppercase', letterSpacing: 0.5 },
+  coloredTitle: { fontFamily: fonts.displayBold, fontSize: 17, textTransform: 'uppercase' },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

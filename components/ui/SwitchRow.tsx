@@ -1,6 +1,7 @@
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { radius } from '@/constants/tokens';
+import { createStyles } from '@/contexts/ThemeContext';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -17,15 +18,12 @@ type SwitchRowProps = {
 
 /** The whole row is the switch, because the platform's control alone is under 44 pt high. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const indicator = (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Switch
-        value={value}
-        disabled={rowProps.disabled}
-        trackColor={{ false: colors.outline, true: colors.blue }}
-        thumbColor={colors.onTeam}
-      />
+    <View
+      style={[styles.track, value && styles.onTrack, rowProps.disabled && styles.disabledTrack]}
+    >
+      <View style={styles.thumb} />
     </View>
   );
   return (
@@ -41,3 +39,10 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
     </Touchable>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { width: 50, padding: 3, borderRadius: radius.full, backgroundColor: colors.outline },
+  onTrack: { alignItems: 'flex-end', backgroundColor: colors.blue },
+  disabledTrack: { backgroundColor: colors.divider },
+  thumb: { width: 24, height: 24, borderRadius: radius.full, backgroundColor: colors.onTeam },
+}));

@@ -13,8 +13,8 @@ export function BrowserDateTimeInput({ label, mode, value, onChange }: DateTimeI
   const inputValues = formatInputValues(value);
 
   function changeValue(text: string) {
-    const { date, time } = { ...inputValues, [mode]: text };
-    const nextValue = new Date(`${date}T${time}`);
+    const values = { ...inputValues, [mode]: text };
+    const nextValue = new Date(`${values.date}T${values.time}`);
     if (!Number.isNaN(nextValue.getTime())) onChange(nextValue);
   }
 
