@@ -2,6 +2,7 @@ import { Share } from 'react-native';
 
 import { authorizeInBrowser } from './device/authorization';
 import { appendFile, pickDocument, shareFile } from './device/files';
+import { pickLogo } from './device/logoPicker';
 import { secureTokenStore } from './device/secureTokenStore';
 import type { Services } from './types';
 
@@ -12,5 +13,6 @@ export const deviceServices: Omit<Services, 'apiUrl' | 'DateTimeInput'> = {
   shareText: async (message) => void (await Share.share({ message })),
   shareFile,
   pickDocument,
+  pickLogo,
   appendFile,
 };

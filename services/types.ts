@@ -12,6 +12,9 @@ export type TokenStore = {
 
 export type LocalFile = { uri: string; name: string; mimeType: string };
 
+export type LogoPickResult =
+  { status: 'picked'; file: LocalFile } | { status: 'canceled' } | { status: 'denied' };
+
 export type FileDownload = {
   api: AxiosInstance;
   path: string;
@@ -40,6 +43,8 @@ export type Services = {
   shareFile(download: FileDownload): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<LocalFile | null>;
+  /** Lets the user choose and crop a photo, and resizes it to a 512 px square. */
+  pickLogo(): Promise<LogoPickResult>;
   appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 };

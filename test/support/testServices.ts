@@ -49,6 +49,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
     pickDocument: jest.fn(async () => null),
+    pickLogo: jest.fn(async () => ({ status: 'canceled' as const })),
     appendFile: jest.fn(async (formData, fieldName, file) => formData.append(fieldName, file.uri)),
     DateTimeInput: TextDateTimeInput,
     ...overrides,
