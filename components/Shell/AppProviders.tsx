@@ -15,6 +15,7 @@ import { createPersistOptions } from '@/services/queryPersister';
 import { createSessionStore, restoreSession } from '@/services/sessionStore';
 import type { Services } from '@/services/types';
 
+import { PlayQueueProvider } from './PlayQueueProvider';
 import { SessionProvider } from './SessionProvider';
 
 /** Renders its children once the stored session is known, so no screen flashes signed out. */
@@ -39,7 +40,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <SessionProvider store={sessionStore}>{children}</SessionProvider>
+                  <SessionProvider store={sessionStore}>
+                    <PlayQueueProvider>{children}</PlayQueueProvider>
+                  </SessionProvider>
                   <ToastHost />
                 </ThemeProvider>
               </KeyboardProvider>

@@ -20,10 +20,3 @@ export function getElapsedSeconds(
   const periodEnd = 60 * (regulationMinutes + overtimeMinutes);
   return periodEnd - Math.min(clockSec, getPeriodSeconds(rules, period));
 }
-
-/** Returns the whole seconds on the clock at `nowMs`, in server-corrected time. */
-export function getRemainingSeconds(clock: Clock, nowMs: number): number {
-  if (!clock.isRunning) return clock.clockSec;
-  const runSeconds = Math.floor(Math.max(0, nowMs - clock.deviceTs) / 1000);
-  return Math.max(0, clock.clockSec - runSeconds);
-}

@@ -1,0 +1,22 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { use } from 'react';
+
+import { PlayQueueContext } from '@/contexts/PlayQueueContext';
+import { useSession } from '@/contexts/SessionContext';
+
+import { scoringKeys } from './scoringKeys';
+
+const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+
+/** The games that the user scores. Fetching them also stores them for scoring offline. */
+export function useAssignedGames() {
+  const { queue } = use(PlayQueueContext);
+  const { status, user } = useSession();
+  const { data, error, fetchStatus, refetch } = useQuery({
+    queryKey: scoringKeys.assignedGames(user?.id),
+    queryFn: queue && status === 'signedIn' ? () => queue.refreshAssignedGames() : skipToken,
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+  const storedGames = data ? [] : (queue?.getStoredGames() ?? []);
+  return { data: storedGames.length > 0 ? storedGames : data, error, fetchStatus, refetch };
+}

@@ -1,0 +1,67 @@
+import { ActionRecorder } from './ActionRecorder';
+import { createGameActions, type GameActions } from './gameActions';
+import { GameStore } from './GameStore';
+import { GameSync } from './GameSync';
+import { createLocalGameSelector } from './localGame';
+import { countEntries, isUnsent, replaceActions } from './outbox';
+import { EMPTY_RECORD, getUserPrefix } from './storageFormat';
+import type { GameQueueState, GameRecord, LocalGame, QueueContext, QueuedAction } from './types';
+
+/** One user's queue for one game. */
+export class GameQueue {
+  readonly store: GameStore;
+  readonly sync: GameSync;
+  readonly actions: GameActions;
+  private readonly selectLocalGame: (state: GameQueueState) => LocalGame | null;
+  private selection: { state: GameQueueState; localGame: LocalGame | null } | undefined;
+
+  constructor(context: QueueContext, gameId: string, storedRecord: GameRecord) {
+    const keyPrefix = `${getUserPrefix(context.userId)}${gameId}/`;
+    this.store = new GameStore(context.storage, keyPrefix, storedRecord);
+    this.sync = new GameSync(context, gameId, this.store);
+    this.actions = createGameActions(context, new ActionRecorder(context, this.store, this.sync));
+    this.selectLocalGame = createLocalGameSelector(context.deviceId);
+  }
+
+  /** Returns null until the game has been downloaded. */
+  getLocalGame(): LocalGame | null {
+    const state = this.store.state.getState();
+    if (this.selection?.state !== state) {
+      this.selection = { state, localGame: this.selectLocalGame(state) };
+    }
+    return this.selection.localGame;
+  }
+
+  countUnsentEntries(): number {
+    return countEntries(this.store.getRecord().outbox.filter(isUnsent));
+  }
+
+  hasWorkToSend(): boolean {
+    return this.store
+      .getRecord()
+      .outbox.some(({ status }) => status === 'pending' || status === 'acknowledged');
+  }
+
+  /** Returns refused actions to `pending`, with their ids and order. */
+  async resendActions(actions: QueuedAction[]): Promise<void> {
+    await this.updateActions(actions, { status: 'pending', isResend: true });
+    await this.sync.run();
+  }
+
+  /** Stops asking for a review of refused actions. They stay on the device. */
+  setActionsAside(actions: QueuedAction[]): Promise<void> {
+    return this.updateActions(actions, { status: 'setAside' });
+  }
+
+  /** Frees the storage of everything that the server can supply again, unless it is in use. */
+  async pruneRecord(): Promise<void> {
+    if (this.sync.isWatched() || this.hasWorkToSend() || this.countUnsentEntries() > 0) return;
+    await this.store.updateRecord({ ...EMPTY_RECORD, outbox: this.store.getRecord().outbox });
+  }
+
+  private updateActions(actions: QueuedAction[], changes: Partial<QueuedAction>): Promise<void> {
+    const updates = actions.map((action) => ({ ...action, ...changes }));
+    const outbox = replaceActions(this.store.getRecord().outbox, updates);
+    return this.store.updateRecord({ outbox });
+  }
+}
