@@ -1,7 +1,7 @@
 """Delivers each new version of a game's document to this process's viewers."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from typing import NoReturn
@@ -54,7 +54,9 @@ class GameHub:
         self._channels: dict[UUID, Channel] = {}
         self._refresh_tasks: set[asyncio.Task[None]] = set()
 
-    async def stream_events(self, document: EncodedDocument) -> AsyncIterator[bytes]:
+    async def stream_events(
+        self, document: EncodedDocument, encode_event: Callable[[EncodedDocument], bytes]
+    ) -> AsyncIterator[bytes]:
         """Yield the server's time, and then `document` and each later version of it."""
         channel = self._join_channel(document)
         del document  # The generator lives for hours, and would keep this version in memory.
@@ -64,7 +66,7 @@ class GameHub:
             while channel.is_open:
                 if channel.document.game_version > sent_version:
                     sent_version = channel.document.game_version
-                    yield channel.document.stream_event
+                    yield encode_event(channel.document)
                 else:
                     await channel.changed.wait()
         finally:

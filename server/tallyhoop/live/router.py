@@ -2,11 +2,10 @@ from fastapi import APIRouter, Request, Response
 from sse_starlette import EventSourceResponse
 
 from tallyhoop.live.dependencies import PublicGameView, get_game_hub
-from tallyhoop.live.encoding import build_heartbeat_event
 from tallyhoop.live.schemas import GameDocument, GameFeed, StreamHeartbeat
+from tallyhoop.live.streaming import open_game_stream
 from tallyhoop.orm import get_current_time
 
-HEARTBEAT_INTERVAL_SECONDS = 15
 # FastAPI would otherwise describe the stream's refusals with the stream's media type.
 _JSON_ERROR = {
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
@@ -41,11 +40,8 @@ async def get_game_box(slug_or_id: str, request: Request) -> Response:
 async def stream_game(slug_or_id: str, request: Request) -> EventSourceResponse:
     """Sends a `heartbeat` event on connect and every 15 seconds, and a `game` event on connect
     and for each new version. The stream closes when the game is deleted."""
-    hub = get_game_hub(request)
-    return EventSourceResponse(
-        hub.stream_events(await hub.reader.read_document(slug_or_id)),
-        ping=HEARTBEAT_INTERVAL_SECONDS,
-        ping_message_factory=build_heartbeat_event,
+    return await open_game_stream(
+        request, slug_or_id=slug_or_id, encode_event=lambda document: document.stream_event
     )
 
 

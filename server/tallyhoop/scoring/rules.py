@@ -45,10 +45,19 @@ class ScoringRules:
 
     def format_period(self, period: int) -> str:
         """Return a label such as "2nd quarter", "1st half", "OT" or "2OT"."""
-        if overtime_count := self.count_overtimes(period):
-            return "OT" if overtime_count == 1 else f"{overtime_count}OT"
+        label = format_period_label(period, self.periods)
+        if period > self.periods:
+            return label
         period_name = {2: "half", 4: "quarter"}.get(self.periods, "period")
-        return f"{format_ordinal(period)} {period_name}"
+        return f"{label} {period_name}"
+
+
+def format_period_label(period: int, period_count: int) -> str:
+    """Return "2nd", "OT" or "2OT". `period_count` is the number of regulation periods."""
+    overtime_count = period - period_count
+    if overtime_count <= 0:
+        return format_ordinal(period)
+    return "OT" if overtime_count == 1 else f"{overtime_count}OT"
 
 
 def format_ordinal(number: int) -> str:

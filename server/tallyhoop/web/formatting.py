@@ -1,0 +1,56 @@
+"""Jinja filters that word games and statistics as the app does."""
+
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from tallyhoop.formats import format_clock, format_plus_minus
+from tallyhoop.games.models import GameStatus, ResultType
+from tallyhoop.games.summary import GameSummary
+from tallyhoop.scoring.rules import format_period_label
+
+
+def format_initials(name: str) -> str:
+    return "".join(word[0] for word in name.split()[:2]).upper()
+
+
+def format_day(day: date) -> str:
+    return f"{day:%a, %b} {day.day}"
+
+
+def format_start_time(game: GameSummary) -> str:
+    start = _get_local_start(game)
+    return f"{start.hour % 12 or 12}:{start:%M %p %Z}"
+
+
+def format_start_day(game: GameSummary) -> str:
+    return format_day(_get_local_start(game))
+
+
+def format_status(game: GameSummary) -> str:
+    """Return "Final/OT", "Halftime", "3rd" or the start time."""
+    if game.status is GameStatus.SCHEDULED:
+        return format_start_time(game)
+    period_label = format_period_label(game.current_period, game.periods)
+    if game.status is GameStatus.FINAL:
+        if game.result_type is ResultType.FORFEIT:
+            return "Forfeit"
+        return f"Final/{period_label}" if game.current_period > game.periods else "Final"
+    if game.is_period_break:
+        return "Halftime" if game.current_period * 2 == game.periods else f"End {period_label}"
+    return period_label
+
+
+def _get_local_start(game: GameSummary) -> datetime:
+    return game.start_at.astimezone(ZoneInfo(game.time_zone))
+
+
+FILTERS = {
+    "format_initials": format_initials,
+    "format_clock": format_clock,
+    "format_plus_minus": format_plus_minus,
+    "format_day": format_day,
+    "format_start_time": format_start_time,
+    "format_start_day": format_start_day,
+    "format_status": format_status,
+    "format_period_label": format_period_label,
+}
