@@ -63,8 +63,10 @@ def upgrade() -> None:
         CREATE TABLE player_profiles (
             id uuid PRIMARY KEY,
             privacy_mode varchar(32) NOT NULL,
-            guardian_privacy_mode varchar(32)
+            guardian_privacy_mode varchar(32),
+            deciding_guardian_id uuid REFERENCES users ON DELETE SET NULL
         );
+        CREATE INDEX ON player_profiles (deciding_guardian_id);
 
         CREATE TABLE players (
             id uuid PRIMARY KEY,

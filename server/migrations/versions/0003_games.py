@@ -46,6 +46,7 @@ def upgrade() -> None:
             result_type varchar(32) NOT NULL,
             finalized_at timestamptz,
             created_at timestamptz NOT NULL,
+            revoked_team_ids uuid[] NOT NULL DEFAULT '{}',
             tracks_clock boolean NOT NULL,
             tracks_substitutions boolean NOT NULL,
             clock_period integer NOT NULL,

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tallyhoop.games.rules import RuleColumns
 from tallyhoop.orm import Base, CreationTime, PrimaryKey, SearchableNameColumns
 
+MAX_COURT_COUNT = 64
+MAX_EVENT_GAME_COUNT = 2000
+
 
 class Event(SearchableNameColumns, RuleColumns, Base):
     __tablename__ = "events"

@@ -1,26 +1,43 @@
+from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session
 
 from tallyhoop.accounts.models import User
 from tallyhoop.errors import ForbiddenError, NotFoundError
-from tallyhoop.games.models import Game, ScorerAssignment
+from tallyhoop.games.models import Game, GameStatus, ScorerAssignment
 from tallyhoop.games.summary import select_games
 from tallyhoop.organizations.access import require_operator, select_owned_organization_ids
+from tallyhoop.orm import get_current_time
+
+FINAL_GRACE_PERIOD = timedelta(days=1)
+# A game that was scored offline stays "scheduled" until its plays are uploaded.
+UNPLAYED_GRACE_PERIOD = timedelta(days=7)
 
 
-def is_covered_by_assignment() -> ColumnElement[bool]:
-    """Join condition between `Game` and `ScorerAssignment`."""
-    return (ScorerAssignment.game_id == Game.id) | (
-        (ScorerAssignment.event_id == Game.event_id) & (ScorerAssignment.court == Game.court)
+def involves_teams(team_ids: Sequence[UUID] | Select[UUID]) -> ColumnElement[bool]:
+    """Filter on `Game`."""
+    return Game.home_team_id.in_(team_ids) | Game.away_team_id.in_(team_ids)
+
+
+def is_open_to_scorer_codes() -> ColumnElement[bool]:
+    """Filter on `Game`: a scorer code, and the assignments that it granted, still apply."""
+    now = get_current_time()
+    return (
+        (Game.status == GameStatus.LIVE)
+        | ((Game.status == GameStatus.SCHEDULED) & (Game.start_at > now - UNPLAYED_GRACE_PERIOD))
+        | (Game.finalized_at > now - FINAL_GRACE_PERIOD)
     )
 
 
 def is_scorable_by(user: User) -> ColumnElement[bool]:
     """Filter on `Game`: the user operates its organization or is assigned to it."""
     assignments = select(ScorerAssignment.id).where(
-        ScorerAssignment.is_held_by(user), is_covered_by_assignment()
+        ScorerAssignment.is_held_by(user),
+        ScorerAssignment.covers_game(),
+        ScorerAssignment.scorer_code_id.is_(None) | is_open_to_scorer_codes(),
     )
     return Game.organization_id.in_(select_owned_organization_ids(user)) | assignments.exists()
 

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ColumnElement, ForeignKey, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tallyhoop.accounts.models import RoleHolderColumns
@@ -53,6 +54,10 @@ class Game(RuleColumns, Base):
     result_type: Mapped[ResultType] = mapped_column(default=ResultType.PLAYS)
     finalized_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+    # Invited teams whose operator revoked the grant after tip-off.
+    revoked_team_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
 
     tracks_clock: Mapped[bool] = mapped_column(default=True)
     tracks_substitutions: Mapped[bool] = mapped_column(default=True)
@@ -78,6 +83,16 @@ class Game(RuleColumns, Base):
     home_team: Mapped[Team] = relationship(foreign_keys=[home_team_id], lazy="raise_on_sql")
     away_team: Mapped[Team] = relationship(foreign_keys=[away_team_id], lazy="raise_on_sql")
 
+    @property
+    def has_plays(self) -> bool:
+        return self.status != GameStatus.SCHEDULED and self.result_type == ResultType.PLAYS
+
+    def publishes_full_names(self, team_id: UUID) -> bool:
+        """An event publishes a team's full names only while the team's operator consents."""
+        if self.event is None or team_id in self.revoked_team_ids:
+            return False
+        return self.event.publish_full_names
+
 
 class GamePlayer(Base):
     """The jersey that a player wore in one game, which later roster edits leave alone."""
@@ -101,6 +116,12 @@ class ScoringScopeColumns:
         ForeignKey("events.id", ondelete="CASCADE"), index=True
     )
     court: Mapped[str | None]
+
+    @classmethod
+    def covers_game(cls) -> ColumnElement[bool]:
+        """Join condition with `Game`."""
+        is_on_court = (cls.event_id == Game.event_id) & (cls.court == Game.court)
+        return (cls.game_id == Game.id) | is_on_court
 
 
 class ScorerCode(ScoringScopeColumns, Base):

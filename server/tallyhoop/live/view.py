@@ -47,12 +47,12 @@ class GameView:
         self._rules = build_scoring_rules(game)
         self._home_id = str(game.home_team_id)
         self._away_id = str(game.away_team_id)
-        publishes_full_names = game.event is not None and game.event.publish_full_names
         self._identities = {
             player_id: get_public_identity(
                 entry.player,
                 jersey=entry.jersey,
-                show_full_name=publishes_full_names or entry.player.team_id == full_name_team_id,
+                show_full_name=entry.player.team_id == full_name_team_id
+                or game.publishes_full_names(entry.player.team_id),
             )
             for player_id, entry in roster.items()
         }

@@ -38,17 +38,26 @@ def get_public_identity(
     if is_hidden(player):
         return HIDDEN_IDENTITY
     jersey = player.jersey if jersey is None else jersey
-    display_name = _format_name(player, jersey, show_full_name=show_full_name)
+    display_name = _format_name(
+        player, player.profile.privacy_mode, jersey, show_full_name=show_full_name
+    )
     return PlayerIdentity(id=player.id, display_name=display_name, jersey=jersey)
 
 
 def get_scorer_name(player: Player, *, jersey: str) -> str:
     """Name a player for a scorer, who must tell hidden players apart to record their plays."""
-    return _format_name(player, jersey, show_full_name=False)
+    return _format_name(player, player.profile.privacy_mode, jersey, show_full_name=False)
 
 
-def _format_name(player: Player, jersey: str, *, show_full_name: bool) -> str:
-    if player.profile.privacy_mode is not PrivacyMode.DEFAULT or not player.first_name:
+def preview_public_name(player: Player, mode: PrivacyMode) -> str:
+    """Return the name that the public would see in `mode`, outside a full-names event."""
+    if mode is PrivacyMode.HIDDEN:
+        return ANONYMOUS_NAME
+    return _format_name(player, mode, player.jersey, show_full_name=False)
+
+
+def _format_name(player: Player, mode: PrivacyMode, jersey: str, *, show_full_name: bool) -> str:
+    if mode is not PrivacyMode.DEFAULT or not player.first_name:
         return f"#{jersey}" if jersey else ANONYMOUS_NAME
     if show_full_name:
         return f"{player.first_name} {player.last_name}".strip()

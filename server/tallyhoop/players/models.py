@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tallyhoop.codes import generate_code
 from tallyhoop.orm import Base, CreationTime, PrimaryKey
+from tallyhoop.teams.models import Team
 
 MAX_ROSTER_SIZE = 60
 
@@ -18,6 +19,10 @@ class PrivacyMode(StrEnum):
     JERSEY_ONLY = "jersey_only"
     HIDDEN = "hidden"
 
+    @property
+    def strictness(self) -> int:
+        return list(PrivacyMode).index(self)
+
 
 class PlayerProfile(Base):
     """One child, across the `Player` rows of their teams and seasons."""
@@ -28,6 +33,10 @@ class PlayerProfile(Base):
     privacy_mode: Mapped[PrivacyMode] = mapped_column(default=PrivacyMode.DEFAULT)
     # The mode that a guardian last chose. An operator cannot set a looser one.
     guardian_privacy_mode: Mapped[PrivacyMode | None]
+    # Who chose it, so that an operator cannot loosen it by redeeming the claim code.
+    deciding_guardian_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
 
 
 class Player(Base):
@@ -47,6 +56,7 @@ class Player(Base):
     deleted_at: Mapped[datetime | None]
 
     profile: Mapped[PlayerProfile] = relationship(lazy="joined", innerjoin=True)
+    team: Mapped[Team] = relationship(lazy="raise_on_sql")
 
 
 class Guardian(Base):

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from tallyhoop.accounts.models import User
 from tallyhoop.errors import ForbiddenError, NotFoundError
 from tallyhoop.organizations.access import require_operator, select_owned_organization_ids
-from tallyhoop.teams.models import Team
+from tallyhoop.teams.models import Team, TeamGrant
 
 
 def is_coached_by(user: User) -> ColumnElement[bool]:
@@ -18,6 +18,13 @@ def is_staffed_by(user: User) -> ColumnElement[bool]:
     """Filter on `Team`: the user is one of its operators or coaches."""
     is_operated = Team.organization_id.in_(select_owned_organization_ids(user))
     return Team.deleted_at.is_(None) & (is_operated | is_coached_by(user))
+
+
+def is_schedulable_by(organization_id: UUID) -> ColumnElement[bool]:
+    """Filter on `Team`: the organization's own teams and opponents, and those granted to it."""
+    granted_ids = select(TeamGrant.team_id).where(TeamGrant.organization_id == organization_id)
+    is_permitted = (Team.organization_id == organization_id) | Team.id.in_(granted_ids)
+    return Team.deleted_at.is_(None) & is_permitted
 
 
 def get_team_or_raise(session: Session, *, team_id: UUID) -> Team:

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Query
 
 from tallyhoop.accounts.dependencies import CurrentUser
 from tallyhoop.dependencies import DatabaseSession
@@ -19,3 +19,11 @@ def get_staffed_team(team_id: UUID, user: CurrentUser, session: DatabaseSession)
 
 OwnedTeam = Annotated[Team, Depends(get_owned_team)]
 StaffedTeam = Annotated[Team, Depends(get_staffed_team)]
+ConfirmationName = Annotated[
+    str,
+    Query(
+        alias="confirmationName",
+        max_length=200,
+        description="The name of what is deleted. Required when it has final games.",
+    ),
+]
