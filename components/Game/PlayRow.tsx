@@ -1,11 +1,13 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TitledTeam } from '@/components/Stats/TeamTitleBar';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TeamBadge } from '@/components/ui/TeamBadge';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
-import { radius, spacing } from '@/constants/tokens';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { formatClock } from '@/utils/gameClock';
@@ -29,17 +31,30 @@ type PlayRowProps = {
   team: TitledTeam | null;
   /** The score after the play, if the play changed it. */
   score?: Pick<Schema<'GameSummary'>, 'awayScore' | 'homeScore'>;
+  /** Mutes the row and strikes its text through. */
+  isVoided?: boolean;
+  isCompact?: boolean;
+  trailing?: ReactNode;
+  onPress?: () => void;
 };
 
-export function PlayRow({ category, text, detail, clockSec, team, score }: PlayRowProps) {
+export function PlayRow(props: PlayRowProps) {
+  const { category, text, detail, clockSec, team, score, isVoided, isCompact, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const { color, icon } = CATEGORY_STYLES[category];
+  const { icon } = CATEGORY_STYLES[category];
+  const color = isVoided ? 'textMuted' : CATEGORY_STYLES[category].color;
+  const Container = onPress ? Touchable : View;
   const clockText = clockSec === null ? null : formatClock(clockSec);
   const scoreSentence = score && `${score.awayScore} to ${score.homeScore}`;
   const label = [clockText, team?.name, text, detail, scoreSentence].filter(Boolean).join(', ');
   return (
-    <View accessible aria-label={label} style={styles.row}>
+    <Container
+      accessible
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.row, isCompact && styles.compactRow]}
+    >
       <View style={[styles.bar, icon && { backgroundColor: colors[color] }]} />
       {clockText && (
         <AppText variant="caption" color="textSecondary" style={styles.clock}>
@@ -50,7 +65,11 @@ export function PlayRow({ category, text, detail, clockSec, team, score }: PlayR
       <View style={styles.texts}>
         <View style={styles.headline}>
           {icon && <Icon name={icon} size={16} color={color} />}
-          <AppText variant={icon ? 'bodyMedium' : 'body'} color={color} style={styles.text}>
+          <AppText
+            variant={icon ? 'bodyMedium' : 'body'}
+            color={color}
+            style={[styles.text, isVoided && styles.voidedText]}
+          >
             {text}
           </AppText>
         </View>
@@ -65,7 +84,8 @@ export function PlayRow({ category, text, detail, clockSec, team, score }: PlayR
           {`${score.awayScore}–${score.homeScore}`}
         </AppText>
       )}
-    </View>
+      {props.trailing}
+    </Container>
   );
 }
 
@@ -80,11 +100,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
+  compactRow: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: radius.full },
   clock: { minWidth: 32 },
   badge: { width: BADGE_SIZE },
   texts: { flex: 1 },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
+  voidedText: { textDecorationLine: 'line-through' },
   score: { fontSize: 17 },
 }));

@@ -1,4 +1,5 @@
 import { getPeriodSeconds } from '@/utils/scoring/clock';
+import type { PlayChanges } from '@/utils/scoring/corrections';
 import type { ResolvedLog } from '@/utils/scoring/resolveLog';
 import type { Play, PlayDraft } from '@/utils/scoring/types';
 import {
@@ -11,8 +12,6 @@ import {
 
 import type { ActionRecorder, ClockChange } from './ActionRecorder';
 import type { QueueContext, RosterChange, Tracking } from './types';
-
-export type PlayChanges = Partial<Pick<Play, 'type' | 'teamId' | 'playerId' | 'x' | 'y'>>;
 
 /** What a scorer can do to a game. Each call is one action, and returns before it is stored. */
 export type GameActions = ReturnType<typeof createGameActions>;

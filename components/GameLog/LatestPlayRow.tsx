@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET } from '@/constants/tokens';
+import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import type { LogRow } from '@/services/playQueue/types';
+
+import { LogRowSheet } from './corrections/LogRowSheet';
+import { LogRowView } from './LogRowView';
+import { NewRowHighlight } from './NewRowHighlight';
+
+/** The log's newest entry, for a layout that has no room for the list. */
+export function LatestPlayRow() {
+  const row = useLocalGame((game) => game.logRows.at(-1));
+  const rowCount = useLocalGame((game) => game.logRows.length);
+  const [selectedRow, setSelectedRow] = useState<LogRow | null>(null);
+  return (
+    <View style={styles.container}>
+      {row && <NewRowHighlight rowCount={rowCount} />}
+      {row && <LogRowView row={row} hasDetail={false} onPress={setSelectedRow} />}
+      <LogRowSheet row={selectedRow} onClose={() => setSelectedRow(null)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { height: MIN_TOUCH_TARGET, overflow: 'hidden' } });
