@@ -14,6 +14,11 @@ def generate_code() -> str:
     return "".join(secrets.choice(_ALPHABET) for _ in range(_CODE_LENGTH))
 
 
+def format_code(code: str) -> str:
+    """Split `code` into two groups for print."""
+    return f"{code[: _CODE_LENGTH // 2]}-{code[_CODE_LENGTH // 2 :]}"
+
+
 def normalize_code(text: str) -> str:
     """Return the stored form of a code that was typed in any case, spacing or hyphenation."""
     return "".join(character for character in text.upper() if character.isalnum())

@@ -6,6 +6,12 @@ from zoneinfo import ZoneInfo
 NO_VALUE = "–"
 
 
+def format_initials(name: str) -> str:
+    """Return the first characters of the first two words, or the first two of a single word."""
+    words = name.split()
+    return (words[0][0] + words[1][0] if len(words) > 1 else name[:2]).upper()
+
+
 def format_clock(seconds: int | None) -> str:
     return NO_VALUE if seconds is None else f"{seconds // 60}:{seconds % 60:02d}"
 

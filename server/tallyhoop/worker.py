@@ -7,8 +7,8 @@ from uuid import UUID
 from celery import Celery
 from kombu import Queue
 
-from tallyhoop.alerts.delivery import deliver_game_alerts
 from tallyhoop.alerts.push import PushGateway
+from tallyhoop.alerts.tasks import deliver_game_alerts
 from tallyhoop.database import Database
 from tallyhoop.jobs import service
 from tallyhoop.jobs.broker import (
@@ -20,6 +20,7 @@ from tallyhoop.jobs.broker import (
 )
 from tallyhoop.jobs.models import JobKind
 from tallyhoop.settings import WorkerSettings
+from tallyhoop.sheets.tasks import build_stat_sheet, mail_stat_sheet
 
 SWEEP_TASK_NAME = "enqueue_due_jobs"
 MAX_JOBS_PER_SWEEP = 500
@@ -30,6 +31,8 @@ def build_job_handlers(
 ) -> Mapping[JobKind, service.JobHandler]:
     return {
         JobKind.DELIVER_GAME_ALERTS: partial(deliver_game_alerts, push_gateway=push_gateway),
+        JobKind.BUILD_STAT_SHEET: partial(build_stat_sheet, settings=settings),
+        JobKind.MAIL_STAT_SHEET: partial(mail_stat_sheet, settings=settings),
     }
 
 

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from redis import Redis
 from sqlalchemy import create_engine, text
 from sqlalchemy.orm import Session
 
@@ -14,6 +15,9 @@ from tallyhoop.models import metadata
 from tallyhoop.settings import Settings
 from tests.support.clients import ApiClient
 from tests.support.factories import Factory
+from tests.support.mail import MailServer
+from tests.support.scoring import ScorerDevice
+from tests.support.worker import InlineWorker
 
 
 @pytest.fixture(scope="session")
@@ -41,11 +45,20 @@ def empty_database(engine):
 
 
 @pytest.fixture
-def settings(database_url, empty_database):
+def redis_key_prefix():
+    prefix = f"tallyhoop-test-{uuid4().hex}"
+    yield prefix
+    with Redis.from_url(databases.REDIS_URL) as redis:
+        for key in redis.scan_iter(f"{prefix}:*", count=10_000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def settings(database_url, empty_database, redis_key_prefix):
     return Settings(
         database_url=database_url,
         redis_url=databases.REDIS_URL,
-        redis_key_prefix=f"tallyhoop-test-{uuid4().hex}",
+        redis_key_prefix=redis_key_prefix,
         public_url="https://tallyhoop.example.com",
         session_secret="a-session-secret-that-only-tests-use",
         oidc_issuer="http://127.0.0.1/identity-provider",
@@ -98,8 +111,34 @@ def game(factory, organization, team):
 
 
 @pytest.fixture
+def home_player(factory, game):
+    return factory.create_player(game.home_team, first_name="Maya", last_name="Rivera", jersey="12")
+
+
+@pytest.fixture
+def away_player(factory, game):
+    return factory.create_player(game.away_team, first_name="Ava", last_name="Diaz", jersey="4")
+
+
+@pytest.fixture
+def device(client, game, operator):
+    return ScorerDevice(client, game, operator)
+
+
+@pytest.fixture
 def closed_port():
     """A loopback port that refuses connections, reserved for the length of the test."""
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def mail_server():
+    with MailServer() as server:
+        yield server
+
+
+@pytest.fixture
+def worker(app, settings, mail_server):
+    return InlineWorker(app.state.database, settings, smtp_port=mail_server.port)

@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tallyhoop.accounts.models import User
 from tallyhoop.games.models import Game
 from tallyhoop.orm import Base, CreationTime, PrimaryKey
+from tallyhoop.teams.models import Team
 
 
 class DeliveryStatus(StrEnum):
@@ -40,9 +42,14 @@ class StatSheet(Base):
     is_superseded: Mapped[bool] = mapped_column(default=False)
 
     game: Mapped[Game] = relationship(lazy="raise_on_sql")
+    team: Mapped[Team] = relationship(lazy="raise_on_sql")
     deliveries: Mapped[list["SheetDelivery"]] = relationship(
         lazy="raise_on_sql", order_by="SheetDelivery.email", cascade="all, delete-orphan"
     )
+
+    @classmethod
+    def is_exported_by(cls, user: User) -> ColumnElement[bool]:
+        return cls.verification_code.is_not(None) & (cls.created_by_user_id == user.id)
 
     @property
     def verified(self) -> bool:

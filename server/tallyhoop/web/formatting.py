@@ -3,14 +3,11 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from tallyhoop.formats import format_clock, format_plus_minus
+from tallyhoop.codes import format_code
+from tallyhoop.formats import format_clock, format_initials, format_local_time, format_plus_minus
 from tallyhoop.games.models import GameStatus, ResultType
 from tallyhoop.games.summary import GameSummary
 from tallyhoop.scoring.rules import format_period_label
-
-
-def format_initials(name: str) -> str:
-    return "".join(word[0] for word in name.split()[:2]).upper()
 
 
 def format_day(day: date) -> str:
@@ -48,6 +45,8 @@ FILTERS = {
     "format_initials": format_initials,
     "format_clock": format_clock,
     "format_plus_minus": format_plus_minus,
+    "format_code": format_code,
+    "format_local_time": format_local_time,
     "format_day": format_day,
     "format_start_time": format_start_time,
     "format_start_day": format_start_day,

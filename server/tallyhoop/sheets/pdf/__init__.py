@@ -1,0 +1,1 @@
+"""Lays out a `SheetContent` as a PDF. Nothing here reads the database."""
