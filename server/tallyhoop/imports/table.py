@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from tallyhoop.errors import InvalidInputError
+from tallyhoop.schemas import MAX_NAME_LENGTH
 from tallyhoop.text import fold_text
 
 MAX_ROW_COUNT = 5_000
@@ -24,6 +25,12 @@ class InvalidRowError(InvalidInputError):
         super().__init__("invalid_row", f"Row {row_number}: {cause}", field="file")
         self.row_number = row_number
         self.cause = cause
+
+
+class InvalidNameError(InvalidRowError):
+    def __init__(self, row_number: int) -> None:
+        cause = f"a name is over {MAX_NAME_LENGTH} characters or has a hidden character."
+        super().__init__(row_number, cause)
 
 
 @dataclass(frozen=True)

@@ -15,9 +15,8 @@ from tallyhoop.imports.roster.columns import (
 from tallyhoop.imports.roster.lines import LINE_COLUMNS, split_lines
 from tallyhoop.imports.roster.schemas import ImportedPlayer, RosterImportPreview
 from tallyhoop.imports.roster.values import is_jersey, is_name, parse_jersey, split_full_name
-from tallyhoop.imports.table import InvalidRowError, Row, UnreadableFileError
+from tallyhoop.imports.table import InvalidNameError, InvalidRowError, Row, UnreadableFileError
 from tallyhoop.players.models import MAX_ROSTER_SIZE
-from tallyhoop.schemas import MAX_NAME_LENGTH
 
 _STAFF_ROLE = re.compile(r"\b(coach|staff|manager|trainer|admin|parent|guardian|volunteer)", re.I)
 _SUMMARY_LABEL = re.compile(r"(grand |team |sub)?(totals?|averages?|opponents?|team|sum)\b", re.I)
@@ -100,8 +99,7 @@ def _parse_player(row: Row, columns: RosterColumns) -> ImportedPlayer:
     try:
         return ImportedPlayer(first_name=first_name, last_name=last_name, jersey=jersey)
     except ValidationError:
-        cause = f"a name is over {MAX_NAME_LENGTH} characters or has a hidden character."
-        raise InvalidRowError(row.number, cause) from None
+        raise InvalidNameError(row.number) from None
 
 
 def _check_zero_jerseys(players: dict[int, ImportedPlayer]) -> None:
