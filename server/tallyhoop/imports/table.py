@@ -63,7 +63,7 @@ def build_rows(records: Iterable[list[str]]) -> list[Row]:
 def split_header_words(cell: str) -> list[str]:
     """Split "Player's FirstName*" into ["players", "first", "name"]. "#" is a word."""
     spaced = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", cell)
-    return re.findall(r"[a-z]+|#", fold_text(spaced).replace("'", ""))
+    return re.findall(r"[a-z0-9]+|#", fold_text(spaced).replace("'", ""))
 
 
 def find_column(row: Row, headers: Sequence[str | None], names: Iterable[str]) -> int | None:
