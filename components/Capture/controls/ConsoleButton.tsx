@@ -1,0 +1,89 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ColorName } from '@/constants/colors';
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
+import { radius } from '@/constants/tokens';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
+
+import { ConsoleText } from './ConsoleText';
+
+const TONES = {
+  plain: { fill: 'card', border: 'card', content: 'text' },
+  outline: { fill: 'page', border: 'text', content: 'text' },
+  inverse: { fill: 'inverse', border: 'inverse', content: 'onInverse' },
+  header: { fill: 'teamOverlay', border: 'transparent', content: 'onTeam' },
+  green: { fill: 'card', border: 'green', content: 'green' },
+  orange: { fill: 'card', border: 'orange', content: 'orange' },
+  red: { fill: 'card', border: 'red', content: 'red' },
+  made: { fill: 'green', border: 'green', content: 'onStatus' },
+  disabled: { fill: 'page', border: 'divider', content: 'textMuted' },
+} satisfies Record<string, Record<'fill' | 'border' | 'content', ColorName>>;
+
+export type ConsoleButtonTone = keyof typeof TONES;
+
+export type ConsoleButtonProps = {
+  label: string;
+  onPress: () => void;
+  /** A second, smaller line. */
+  detail?: string;
+  icon?: IconName;
+  tone?: ConsoleButtonTone;
+  /** Smaller text, for a button that is only as wide as the minimum. */
+  isCompact?: boolean;
+  isSelected?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function ConsoleButton(props: ConsoleButtonProps) {
+  const { label, detail, icon, tone = 'plain', isCompact, isSelected, disabled } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const enabledTone = isSelected ? 'inverse' : tone;
+  const { fill, border, content } = TONES[disabled ? 'disabled' : enabledTone];
+  const toneStyle = { backgroundColor: colors[fill], borderColor: colors[border] };
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={() => props.onPress()}
+      style={[styles.button, toneStyle, props.style]}
+    >
+      {icon && <Icon name={icon} size={20} color={content} />}
+      <ConsoleText
+        variant={isCompact ? 'captionMedium' : 'bodyMedium'}
+        color={content}
+        align="center"
+        numberOfLines={icon || detail ? 1 : 2}
+      >
+        {label}
+      </ConsoleText>
+      {detail ? (
+        <ConsoleText
+          variant="caption"
+          color={content === 'text' ? 'textSecondary' : content}
+          style={isCompact && styles.compactDetail}
+        >
+          {detail}
+        </ConsoleText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  button: {
+    minWidth: CONSOLE_TARGET_SIZE,
+    minHeight: CONSOLE_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+  },
+  compactDetail: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,69 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import type { ConsoleButtonProps } from '@/components/Capture/controls/ConsoleButton';
+import { getShortName } from '@/components/Capture/teams/playerText';
+import { useConsole, useDispatch, useOpenOverlay } from '@/hooks/Capture/useConsole';
+import { useIsPeriodOver } from '@/hooks/Capture/useIsPeriodOver';
+import { usePeriod } from '@/hooks/Capture/usePeriod';
+import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import type { RosterPlayer } from '@/services/playQueue/types';
+import type { Entry } from '@/store/entry/types';
+
+import { describeEntry } from './describeEntry';
+import { getTeamNotice } from './getTeamNotice';
+
+export type PromptContent = {
+  tone: 'idle' | 'active' | 'warning';
+  message: string;
+  buttons: ConsoleButtonProps[];
+};
+
+function getShooterName(entry: Entry, players: RosterPlayer[]): string | null {
+  if (!('shooter' in entry) || !entry.shooter) return null;
+  const player = players.find(({ id }) => id === entry.shooter?.playerId);
+  return player ? getShortName(player) : 'Team';
+}
+
+/** The play in progress, or else the first thing about the game that needs the scorer. */
+export function usePromptContent(hasResultButtons: boolean): PromptContent {
+  const actions = useGameActions();
+  const dispatch = useDispatch();
+  const openOverlay = useOpenOverlay();
+  const entry = useConsole((state) => state.entry);
+  const players = useLocalGame((state) => state.players);
+  const previousUndoLabel = useLocalGame((state) => state.previousUndoLabel);
+  const notice = useLocalGame(useShallow(getTeamNotice));
+  const isPeriodOver = useIsPeriodOver();
+  const period = usePeriod();
+
+  const description = describeEntry(
+    entry,
+    hasResultButtons ? getShooterName(entry, players) : null,
+  );
+  if (description) {
+    const buttons = description.options.map(({ event, ...option }) => ({
+      ...option,
+      onPress: () => dispatch(event),
+    }));
+    return {
+      tone: entry.mode === 'hint' ? 'warning' : 'active',
+      message: description.message,
+      buttons,
+    };
+  }
+  if (previousUndoLabel) {
+    const buttons = [{ label: 'Undo that too', onPress: () => actions.undoPrevious() }];
+    return { tone: 'active', message: `Undone. Before it: ${previousUndoLabel}`, buttons };
+  }
+  if (isPeriodOver) {
+    const onPress = () => openOverlay({ name: 'periodEnd' });
+    const message = 'Time is up. Add any last play first.';
+    return { tone: 'active', message, buttons: [{ label: `End ${period.name}`, onPress }] };
+  }
+  if (notice) {
+    const onPress = () => openOverlay({ name: 'substitution', side: notice.side });
+    const buttons = notice.fixLabel ? [{ label: notice.fixLabel, onPress }] : [];
+    return { tone: 'warning', message: notice.message, buttons };
+  }
+  return { tone: 'idle', message: 'Tap the court for a shot, or pick a stat', buttons: [] };
+}

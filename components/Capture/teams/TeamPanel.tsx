@@ -1,0 +1,68 @@
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { ConsoleText } from '@/components/Capture/controls/ConsoleText';
+import { layoutStyles, TABLET_GAP } from '@/components/Capture/controls/layoutStyles';
+import { TileGrid } from '@/components/Capture/controls/TileGrid';
+import { TeamBadge } from '@/components/ui/TeamBadge';
+import { useTeam } from '@/hooks/Capture/useTeam';
+import type { TeamSlot } from '@/hooks/Capture/useTeamSlots';
+import type { Side } from '@/utils/scoring/types';
+
+import { DENSE_DISC_SIZE, DISC_SIZE, PlayerRow } from './PlayerRow';
+import { QuickPlayTile } from './QuickPlayTile';
+import { SubstitutionButton } from './SubstitutionButton';
+import { TargetRow } from './TargetRow';
+import { TimeoutButton } from './TimeoutButton';
+import { VacancyButton } from './VacancyButton';
+
+type SlotRowProps = { side: Side; slot: TeamSlot; isDense: boolean };
+
+function SlotRow({ side, slot, isDense }: SlotRowProps) {
+  switch (slot.kind) {
+    case 'player':
+      return <PlayerRow side={side} player={slot.player} isDense={isDense} />;
+    case 'vacancy':
+      return <VacancyButton side={side} />;
+    case 'quickPlay':
+      return <QuickPlayTile side={side} playType={slot.playType} />;
+  }
+}
+
+type TeamPanelProps = {
+  side: Side;
+  slots: TeamSlot[];
+  columnCount: number;
+  /** The rows are too narrow for a name beside the points. */
+  isDense: boolean;
+  style: StyleProp<ViewStyle>;
+};
+
+/** A team's buttons on a tablet. They scroll only when a whole roster does not fit. */
+export function TeamPanel({ side, slots, columnCount, isDense, style }: TeamPanelProps) {
+  const team = useTeam(side);
+  return (
+    <View style={[styles.panel, style]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={layoutStyles.fill}
+        contentContainerStyle={styles.content}
+      >
+        <TileGrid columnCount={columnCount} gap={TABLET_GAP}>
+          {slots.map((slot) => (
+            <SlotRow key={slot.key} side={side} slot={slot} isDense={isDense} />
+          ))}
+          <TargetRow side={side} player={null} isDense={isDense}>
+            <TeamBadge team={team} size={isDense ? DENSE_DISC_SIZE : DISC_SIZE} />
+            <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>Team</ConsoleText>
+          </TargetRow>
+        </TileGrid>
+      </ScrollView>
+      <View style={layoutStyles.tabletRow}>
+        <SubstitutionButton side={side} />
+        <TimeoutButton side={side} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: TABLET_GAP }, content: { flexGrow: 1 } });
