@@ -4,6 +4,8 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import { NativeDateTimeInput } from '@/components/ui/form/NativeDateTimeInput';
+import { unconfiguredBilling } from '@/services/billing';
+import { devicePushGateway } from '@/services/device/pushNotifications';
 import { deviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
 import { parseApiUrl } from '@/utils/apiUrl';
@@ -14,6 +16,8 @@ const services: Services = {
   ...deviceServices,
   apiUrl: parseApiUrl(Constants.expoConfig?.extra?.apiUrl),
   DateTimeInput: NativeDateTimeInput,
+  pushGateway: devicePushGateway,
+  billing: unconfiguredBilling,
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -9,8 +9,10 @@ import { NativeDateTimeInput } from '@/components/ui/form/NativeDateTimeInput';
 import { Root } from '@/Root';
 import { deviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
+import { createFakeBilling } from '@/test/support/fakeBilling';
 
 import { browserServices } from './standIns/browserServices';
+import { createFakePushGateway } from './standIns/fakePushGateway';
 
 declare global {
   /** Set by the end-to-end harness before the bundle loads. */
@@ -30,6 +32,8 @@ const services: Services = {
   ...deviceServices,
   apiUrl: getApiUrl(),
   DateTimeInput: NativeDateTimeInput,
+  pushGateway: createFakePushGateway(),
+  billing: createFakeBilling(),
   ...(isBrowser && browserServices),
 };
 

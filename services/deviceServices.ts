@@ -7,7 +7,10 @@ import { secureTokenStore } from './device/secureTokenStore';
 import type { Services } from './types';
 
 /** The services that the phone's own modules provide. */
-export const deviceServices: Omit<Services, 'apiUrl' | 'DateTimeInput'> = {
+export const deviceServices: Omit<
+  Services,
+  'apiUrl' | 'DateTimeInput' | 'pushGateway' | 'billing'
+> = {
   tokenStore: secureTokenStore,
   authorize: authorizeInBrowser,
   shareText: async (message) => void (await Share.share({ message })),

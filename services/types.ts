@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 
 import type { Schema } from '@/types/api';
 
+import type { Billing } from './billing';
+import type { PushGateway } from './pushGateway';
+
 /** Holds the session token with its expiry and user, as JSON. */
 export type TokenStore = {
   read(): Promise<string | null>;
@@ -47,4 +50,6 @@ export type Services = {
   pickLogo(): Promise<LogoPickResult>;
   appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  pushGateway: PushGateway;
+  billing: Billing;
 };

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { usePushNotifications } from '@/hooks/Alerts/usePushNotifications';
 
 export function RootLayout() {
   const { colors, isDark } = useTheme();
@@ -13,6 +14,7 @@ export function RootLayout() {
     colors: { ...baseTheme.colors, background: colors.page, card: colors.page },
   };
 
+  usePushNotifications();
   useEffect(() => SplashScreen.hide(), []);
 
   return (

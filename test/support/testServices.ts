@@ -1,8 +1,11 @@
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
 
+import { createFakePushGateway } from '@/dev/standIns/fakePushGateway';
 import type { DateTimeInputProps, Services, TokenStore } from '@/services/types';
 import type { Schema } from '@/types/api';
+
+import { createFakeBilling } from './fakeBilling';
 
 export const TEST_USER: Schema<'Account'> = {
   id: 'user-1',
@@ -52,6 +55,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     pickLogo: jest.fn(async () => ({ status: 'canceled' as const })),
     appendFile: jest.fn(async (formData, fieldName, file) => formData.append(fieldName, file.uri)),
     DateTimeInput: TextDateTimeInput,
+    pushGateway: createFakePushGateway(),
+    billing: createFakeBilling(),
     ...overrides,
   };
 }
