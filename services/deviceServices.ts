@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 import { authorizeInBrowser } from './device/authorization';
 import { appendFile, pickDocument, shareFile } from './device/files';
 import { pickLogo } from './device/logoPicker';
+import { openStream } from './device/openStream';
 import { secureTokenStore } from './device/secureTokenStore';
 import type { Services } from './types';
 
@@ -11,6 +12,7 @@ export const deviceServices: Omit<
   Services,
   'apiUrl' | 'DateTimeInput' | 'pushGateway' | 'billing'
 > = {
+  openStream,
   tokenStore: secureTokenStore,
   authorize: authorizeInBrowser,
   shareText: async (message) => void (await Share.share({ message })),

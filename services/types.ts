@@ -38,6 +38,11 @@ export type Services = {
   apiUrl: string;
   /** Replaces axios's network transport. */
   httpAdapter?: AxiosAdapter;
+  /** Opens a server-sent event stream. Rejects unless the response is a success. */
+  openStream(
+    url: string,
+    signal: AbortSignal,
+  ): Promise<Pick<ReadableStreamDefaultReader<Uint8Array>, 'read'>>;
   tokenStore: TokenStore;
   /** Shows the provider's sign-in page. Resolves to null when the user closes it. */
   authorize(provider: Schema<'AuthProvider'>): Promise<Schema<'SignInRequest'> | null>;

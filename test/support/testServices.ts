@@ -42,6 +42,7 @@ function TextDateTimeInput({ label, value, onChange }: DateTimeInputProps) {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'https://tallyhoop.test',
+    openStream: jest.fn(() => new Promise(() => {})),
     tokenStore: createMemoryTokenStore(null),
     authorize: jest.fn(async () => ({
       code: 'code',
