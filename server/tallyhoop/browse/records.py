@@ -3,13 +3,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select, union_all
 from sqlalchemy.orm import Session
 
-from tallyhoop.browse.schemas import TeamRecord
+from tallyhoop.browse.schemas import WinLossRecord
 from tallyhoop.games.models import Game, GameStatus
 
 
 def load_team_records(
     session: Session, *, game_filter: ColumnElement[bool]
-) -> dict[UUID, TeamRecord]:
+) -> dict[UUID, WinLossRecord]:
     """Return, by team id, the record over the final games that match `game_filter`."""
     is_counted = game_filter & (Game.status == GameStatus.FINAL)
     results = union_all(
@@ -27,4 +27,4 @@ def load_team_records(
             func.sum(opponent_score).label("points_against"),
         ).group_by(team_id)
     )
-    return {row.team_id: TeamRecord.model_validate(row) for row in rows}
+    return {row.team_id: WinLossRecord.model_validate(row) for row in rows}

@@ -12,6 +12,7 @@ from tallyhoop.live.schemas import Side, StatLine
 from tallyhoop.organizations.models import ProgramType
 from tallyhoop.schemas import ApiModel, Page, PageQuery
 from tallyhoop.scoring.shots import ShotZone
+from tallyhoop.teams.schemas import SocialLink
 
 
 class GameListQuery(PageQuery):
@@ -36,7 +37,7 @@ class SearchResults(ApiModel):
     events: list[EventListing]
 
 
-class TeamRecord(ApiModel):
+class WinLossRecord(ApiModel):
     """Covers final games, forfeits and score-only results included."""
 
     wins: int = 0
@@ -80,7 +81,7 @@ class VisiblePlayer(ApiModel):
 
 class EventStanding(ApiModel):
     team: TeamSummary
-    record: TeamRecord
+    record: WinLossRecord
 
 
 class EventLeader(ApiModel):
@@ -106,19 +107,14 @@ class EventPage(EventListing):
     leaders: EventLeaders
 
 
-class TeamPageLink(ApiModel):
-    kind: str
-    url: str
-
-
 class TeamPagePlayer(VisiblePlayer):
     stats: StatSummary | None
 
 
 class TeamPage(TeamSummary):
     program_type: ProgramType
-    social_links: list[TeamPageLink]
-    record: TeamRecord
+    social_links: list[SocialLink]
+    record: WinLossRecord
     schedule: Page[GameSummary] = Field(description="Games that are not final, earliest first.")
     results: Page[GameSummary] = Field(description="Final games, latest first.")
     roster: list[TeamPagePlayer]
