@@ -5,7 +5,7 @@ import { DISPLAY_SIDES, getTeam } from '@/utils/gameSides';
 import { EMPTY_STAT_LINE } from '@/utils/scoring/statLine';
 import type { Side } from '@/utils/scoring/types';
 
-function TeamTable({ side }: { side: Side }) {
+export function TeamTable({ side }: { side: Side }) {
   const { game, players, teams } = useLocalGame((state) => state);
   const team = getTeam(game, side);
   const { playerLines, onCourtPlayerIds, teamLine, totals } = teams[side];

@@ -1,0 +1,1 @@
+export { FinalizeScreen as default } from '@/components/Finalize/FinalizeScreen';
