@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 
 import { authorizeInBrowser } from './device/authorization';
-import { appendFile, pickDocument, shareFile } from './device/files';
+import { appendFile, createTextFile, pickDocument, shareFile } from './device/files';
 import { pickLogo } from './device/logoPicker';
 import { openStream } from './device/openStream';
 import { secureTokenStore } from './device/secureTokenStore';
@@ -19,5 +19,6 @@ export const deviceServices: Omit<
   shareFile,
   pickDocument,
   pickLogo,
+  createTextFile,
   appendFile,
 };

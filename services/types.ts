@@ -53,6 +53,8 @@ export type Services = {
   pickDocument(mimeTypes: string[]): Promise<LocalFile | null>;
   /** Lets the user choose and crop a photo, and resizes it to a 512 px square. */
   pickLogo(): Promise<LogoPickResult>;
+  /** Stores pasted text as a temporary file, because a multipart file part needs a URI. */
+  createTextFile(text: string): LocalFile;
   appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   pushGateway: PushGateway;

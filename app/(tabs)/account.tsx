@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function AccountRoute() {
-  return <Screen isTabRoot title="Account" />;
-}
+export { AccountScreen as default } from '@/components/Account/AccountScreen';

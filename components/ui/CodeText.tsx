@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { fonts } from '@/constants/tokens';
+import { formatCode } from '@/utils/codes';
 
 import { AppText } from './AppText';
 
@@ -8,7 +9,7 @@ import { AppText } from './AppText';
 export function CodeText({ code }: { code: string }) {
   return (
     <AppText selectable variant="display" align="center" style={styles.code}>
-      {code}
+      {formatCode(code)}
     </AppText>
   );
 }

@@ -22,6 +22,11 @@ export const browserServices = {
     link.click();
   },
 
+  createTextFile(text) {
+    const uri = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
+    return { uri, name: 'pasted.txt', mimeType: 'text/plain' };
+  },
+
   async appendFile(formData, fieldName, file) {
     const response = await fetch(file.uri);
     formData.append(fieldName, await response.blob(), file.name);

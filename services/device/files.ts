@@ -33,6 +33,13 @@ export async function pickDocument(mimeTypes: string[]): Promise<LocalFile | nul
   };
 }
 
+export function createTextFile(text: string): LocalFile {
+  const file = new File(Paths.cache, 'pasted.txt');
+  file.create({ overwrite: true });
+  file.write(text);
+  return { uri: file.uri, name: file.name, mimeType: 'text/plain' };
+}
+
 export async function appendFile(formData: FormData, fieldName: string, file: LocalFile) {
   // React Native's FormData streams a part from its uri; the DOM typings only know Blob.
   const part = { uri: file.uri, name: file.name, type: file.mimeType };

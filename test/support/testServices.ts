@@ -54,6 +54,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     shareFile: jest.fn(async () => {}),
     pickDocument: jest.fn(async () => null),
     pickLogo: jest.fn(async () => ({ status: 'canceled' as const })),
+    createTextFile: jest.fn(() => ({
+      uri: 'file:///pasted.txt',
+      name: 'pasted.txt',
+      mimeType: 'text/plain',
+    })),
     appendFile: jest.fn(async (formData, fieldName, file) => formData.append(fieldName, file.uri)),
     DateTimeInput: TextDateTimeInput,
     pushGateway: createFakePushGateway(),
