@@ -70,3 +70,8 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : FALLBACK_MESSAGE;
 }
+
+/** Whether the record is gone or forbidden, in which case a cached copy must not be used. */
+export function isAccessRefused(error: unknown): boolean {
+  return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
+}

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-import { hasErrorStatus } from './apiError';
+import { isAccessRefused } from './apiError';
 
 /** A player who opts out must disappear from other people's devices within this time. */
 export const CACHE_MAX_AGE_MS = 24 * 60 * 60 * 1000;
@@ -43,8 +43,7 @@ export function deserializeCache(json: string): PersistedClient {
 
 /** Only queries with `meta: { persist: true }` are stored, and not once the API refused them. */
 function shouldPersistQuery({ meta, state }: Query): boolean {
-  const isRevoked = hasErrorStatus(state.error, 403) || hasErrorStatus(state.error, 404);
-  return meta?.persist === true && state.data !== undefined && !isRevoked;
+  return meta?.persist === true && state.data !== undefined && !isAccessRefused(state.error);
 }
 
 export function createPersistOptions() {

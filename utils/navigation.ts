@@ -5,3 +5,8 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Closes every editor above the Manage tab. */
+export function returnToPortal(): void {
+  router.dismissTo('/manage');
+}

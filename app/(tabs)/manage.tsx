@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function ManageRoute() {
-  return <Screen isTabRoot title="Manage" />;
-}
+export { ManageScreen as default } from '@/components/Portal/ManageScreen';

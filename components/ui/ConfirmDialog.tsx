@@ -12,19 +12,24 @@ import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
 
-type ConfirmDialogProps = {
-  isOpen: boolean;
+export type ConfirmationProps = {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   /** The dialog closes when this resolves, and shows the error when it rejects. */
   onConfirm: () => unknown;
-  onClose: () => void;
   isDestructive?: boolean;
   /** Text that the user must type before confirming. */
   confirmationText?: string;
 };
+
+type ConfirmDialogProps = ConfirmationProps & { isOpen: boolean; onClose: () => void };
+
+/** Ignores case, and the curly apostrophe that iOS substitutes for a typed one. */
+function foldText(text: string): string {
+  return text.trim().toLowerCase().replaceAll('’', "'");
+}
 
 function OpenDialog(props: ConfirmDialogProps) {
   const { title, onConfirm, onClose, isDestructive, confirmationText } = props;
@@ -32,7 +37,7 @@ function OpenDialog(props: ConfirmDialogProps) {
   const [typedText, setTypedText] = useState('');
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const canConfirm = !confirmationText || typedText.trim() === confirmationText;
+  const canConfirm = !confirmationText || foldText(typedText) === foldText(confirmationText);
 
   async function confirmAction() {
     setIsBusy(true);

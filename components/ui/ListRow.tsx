@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ListRowProps = {
+export type ListRowProps = {
   title: string;
   description?: string;
   icon?: IconName;

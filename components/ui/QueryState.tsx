@@ -6,11 +6,13 @@ import { getErrorMessage, hasErrorStatus } from '@/services/apiError';
 import { SkeletonList } from './SkeletonList';
 import { StateView } from './StateView';
 
+export type DisplayedQuery<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
+  data: Data | undefined;
+  refetch: () => unknown;
+};
+
 type QueryStateProps<Data> = {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
-    data: Data | undefined;
-    refetch: () => unknown;
-  };
+  query: DisplayedQuery<Data>;
   skeleton?: ReactNode;
   notFound?: ReactNode;
   children: (data: Data) => ReactNode;

@@ -1,14 +1,14 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FORM_MAX_WIDTH, spacing } from '@/constants/tokens';
-import { createStyles } from '@/contexts/ThemeContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { Screen } from '../Screen';
+import { ScreenFooter } from '../ScreenFooter';
 import { DraftCommitsContext, type CommitDraft } from './ChipListField';
 import { LeaveGuard } from './LeaveGuard';
 import { SubmitButton } from './SubmitButton';
@@ -28,7 +28,6 @@ export function FormScreen<Values extends FieldValues, Output>(
   props: FormScreenProps<Values, Output>,
 ) {
   const { title, form, onSubmit, submitLabel, children } = props;
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isDirty } = useFormState({ control: form.control });
   const submission = useFormSubmit(form, onSubmit);
@@ -46,25 +45,27 @@ export function FormScreen<Values extends FieldValues, Output>(
         bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={[styles.column, styles.fields]}>
+        <View style={styles.fields}>
           <DraftCommitsContext value={draftCommits}>{children}</DraftCommitsContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-          <View style={[styles.column, styles.actions]}>
-            <SubmitButton {...submission} label={submitLabel} submit={submitForm} />
-          </View>
-        </View>
+        <ScreenFooter>
+          <SubmitButton {...submission} label={submitLabel} submit={submitForm} />
+        </ScreenFooter>
       </KeyboardStickyView>
       <LeaveGuard hasUnsavedInput={isDirty && !submission.isSubmitting} />
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center', padding: spacing.md },
-  fields: { gap: spacing.xl, paddingBottom: spacing.xxxl },
-  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.page },
-  actions: { gap: spacing.sm },
-}));
+const styles = StyleSheet.create({
+  fields: {
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.xl,
+    padding: spacing.md,
+    paddingBottom: spacing.xxxl,
+  },
+});

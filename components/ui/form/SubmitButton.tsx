@@ -3,7 +3,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
-type SubmitButtonProps = {
+export type SubmitButtonProps = {
   label: string;
   submit: () => void;
   isSubmitting: boolean;

@@ -1,0 +1,1 @@
+export { OrganizationEditorScreen as default } from '@/components/Organization/OrganizationEditorScreen';

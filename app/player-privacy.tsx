@@ -1,0 +1,1 @@
+export { PlayerPrivacyScreen as default } from '@/components/PlayerPrivacy/PlayerPrivacyScreen';

@@ -1,0 +1,1 @@
+export { TeamEditorScreen as default } from '@/components/TeamEditor/TeamEditorScreen';

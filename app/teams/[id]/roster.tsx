@@ -1,0 +1,1 @@
+export { RosterEditorScreen as default } from '@/components/Roster/RosterEditorScreen';

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { QueryState } from '@/components/ui/QueryState';
+import { Section } from '@/components/ui/Section';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { StateView } from '@/components/ui/StateView';
+import { useManagedGames } from '@/hooks/Manage/useManagedGames';
+import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
+
+import { AssignedGames } from './AssignedGames';
+import { PortalGameCard } from './PortalGameCard';
+
+type GamesSectionProps = { organizationId: string; teamId: string | undefined };
+
+export function GamesSection({ organizationId, teamId }: GamesSectionProps) {
+  const games = useManagedGames(organizationId, { teamId });
+  const assignedGames = useAssignedGames().data ?? [];
+  // When the list cannot load, the games stored for offline scoring stand in for it.
+  const isListUnavailable = !games.data && games.fetchStatus !== 'fetching';
+  const otherGames = assignedGames.filter(({ id, isOperator }) => {
+    const isListed = games.data?.some((game) => game.id === id);
+    return isListUnavailable || (!isOperator && !isListed);
+  });
+
+  function openGameSetup() {
+    router.push({ pathname: '/games/new', params: { organizationId, ...(teamId && { teamId }) } });
+  }
+
+  return (
+    <>
+      <AssignedGames games={otherGames} />
+      <Section title="Games" action={{ label: 'New game', onPress: openGameSetup }}>
+        <QueryState query={games} skeleton={<SkeletonList rowCount={2} rowHeight={150} />}>
+          {(items) =>
+            items.length > 0 ? (
+              items.map((game) => (
+                <PortalGameCard
+                  key={game.id}
+                  game={game}
+                  canScore={game.canScore}
+                  canEdit={game.canEdit}
+                />
+              ))
+            ) : (
+              <StateView
+                icon="basketball-outline"
+                title="No games yet"
+                message="Your opponent doesn’t need Tallyhoop. Just type their name."
+                action={{ label: 'Schedule a game', onPress: openGameSetup }}
+              />
+            )
+          }
+        </QueryState>
+        {games.hasNextPage && (
+          <Button
+            variant="outline"
+            label="Show more games"
+            isBusy={games.isFetchingNextPage}
+            onPress={games.fetchNextPage}
+          />
+        )}
+      </Section>
+    </>
+  );
+}

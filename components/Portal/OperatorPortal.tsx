@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ShareSheet } from '@/components/ui/ShareSheet';
+import { spacing } from '@/constants/tokens';
+import { usePortalRefresh } from '@/hooks/Manage/usePortalRefresh';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import type { Schema } from '@/types/api';
+import type { PortalScope } from '@/utils/portalScope';
+
+import { EventsSection } from './EventsSection';
+import { GamesSection } from './GamesSection';
+import { OrganizationSection } from './OrganizationSection';
+import { SetupChecklist } from './SetupChecklist';
+import { TeamSection } from './TeamSection';
+import { TeamsSection } from './TeamsSection';
+import { TeamSwitcher } from './TeamSwitcher';
+
+type OperatorPortalProps = { organizations: Schema<'OrganizationRecord'>[]; scope: PortalScope };
+
+function ShareTeamButton({ team }: { team: Schema<'TeamSummary'> }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label="Share team page"
+        color="onTeam"
+        onPress={() => setIsOpen(true)}
+      />
+      <ShareSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Share team page"
+        path={`/t/${team.id}`}
+        message={`Follow ${team.name} live on Tallyhoop.`}
+      />
+    </>
+  );
+}
+
+export function OperatorPortal({ organizations, scope }: OperatorPortalProps) {
+  const { organization, team } = scope;
+  const isTablet = useIsTablet();
+  const refreshPortal = usePortalRefresh();
+  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+  return (
+    <Screen
+      isTabRoot
+      title="Manage"
+      titleContent={<TeamSwitcher organizations={organizations} scope={scope} />}
+      headerColor={team?.color}
+      actions={team && <ShareTeamButton team={team} />}
+    >
+      <ScreenScrollView key={(team ?? organization).id} onRefresh={refreshPortal}>
+        <View style={[styles.columns, isTablet && styles.tabletColumns]}>
+          <View style={columnStyle}>
+            {team ? (
+              <SetupChecklist teamId={team.id} />
+            ) : (
+              <TeamsSection organization={organization} />
+            )}
+            <GamesSection organizationId={organization.id} teamId={team?.id} />
+          </View>
+          <View style={columnStyle}>
+            {team && <TeamSection teamId={team.id} />}
+            <EventsSection organizationId={organization.id} />
+            <OrganizationSection organization={organization} />
+          </View>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: spacing.xl },
+  tabletColumns: { flexDirection: 'row', gap: spacing.xxl },
+  column: { gap: spacing.xl },
+  tabletColumn: { flex: 1 },
+});
