@@ -74,3 +74,6 @@ export const TEAM_COLORS = [
   '#3F6212',
   '#854D0E',
 ] as const;
+
+/** An event's header. An event has no colour of its own. */
+export const EVENT_COLOR = '#1E3A5F';

@@ -1,10 +1,10 @@
-import { useState, type PropsWithChildren } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, spacing } from '@/constants/tokens';
-import { useTheme } from '@/contexts/ThemeContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { useRefreshControl } from './useRefreshControl';
 
 type ScreenScrollViewProps = PropsWithChildren<{
   onRefresh?: () => Promise<unknown>;
@@ -13,24 +13,8 @@ type ScreenScrollViewProps = PropsWithChildren<{
 
 export function ScreenScrollView(props: ScreenScrollViewProps) {
   const { onRefresh, maxWidth = CONTENT_MAX_WIDTH, children } = props;
-  const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshContent() {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
-
-  // An offline refetch stays paused until the connection returns, so it shows no spinner.
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing && isOnline}
-      onRefresh={refreshContent}
-      tintColor={colors.textMuted}
-    />
-  );
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
