@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from typing import NoReturn
 from uuid import UUID
 
+import anyio
 import structlog
 
 from tallyhoop.database import Database
@@ -136,13 +137,11 @@ async def open_game_hub(settings: Settings, database: Database) -> AsyncIterator
     relay = RedisRelay(settings)
     hub = GameHub(DocumentReader(database), relay)
     database.add_commit_handler(GameChanged, relay.publish)
-    async with asyncio.TaskGroup() as task_group:
-        tasks = [
-            task_group.create_task(relay.send_changes()),
-            task_group.create_task(relay.receive_changes(hub.handle_change)),
-            task_group.create_task(hub.check_versions_periodically()),
-        ]
+    # The Redis client can swallow one asyncio cancellation. AnyIO repeats it until a task ends.
+    async with anyio.create_task_group() as tasks:
+        tasks.start_soon(relay.send_changes)
+        tasks.start_soon(relay.receive_changes, hub.handle_change)
+        tasks.start_soon(hub.check_versions_periodically)
         yield hub
-        for task in tasks:
-            task.cancel()
+        tasks.cancel_scope.cancel()
     await relay.close()

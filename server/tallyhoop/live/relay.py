@@ -9,6 +9,7 @@ from collections.abc import Callable
 from typing import Any, NoReturn
 from uuid import UUID
 
+import anyio
 import structlog
 from redis import RedisError
 from redis.asyncio import Redis
@@ -74,9 +75,9 @@ class RedisRelay:
         """Call `handle_change` for each change to a subscribed game, reconnecting as needed."""
         while True:
             try:
-                async with self._redis.pubsub() as pubsub, asyncio.TaskGroup() as tasks:
-                    await pubsub.connect()
-                    tasks.create_task(self._update_subscriptions(pubsub))
+                async with self._redis.pubsub() as pubsub, anyio.create_task_group() as tasks:
+                    await pubsub.connect()  # type: ignore[no-untyped-call]
+                    tasks.start_soon(self._update_subscriptions, pubsub)
                     await self._read_messages(pubsub, handle_change)
             except* (RedisError, OSError):
                 logger.warning("game_subscription_failed")

@@ -1,6 +1,5 @@
 """A play, as a scorer's device sends it and reads it back."""
 
-from dataclasses import dataclass
 from typing import Annotated, Any, Self
 from uuid import UUID
 
@@ -11,7 +10,6 @@ from pydantic import (
     ValidationError,
     model_validator,
 )
-from pydantic.json_schema import SkipJsonSchema
 
 from tallyhoop.schemas import ApiModel, Timestamp
 from tallyhoop.scoring.play_types import FIELD_GOAL_TYPES, SUBSTITUTION_TYPES, PlayType
@@ -82,13 +80,13 @@ class NewPlay(PlayFields):
         return next((field for field, is_valid in validity_by_field.items() if not is_valid), None)
 
 
-@dataclass(frozen=True)
 class MalformedPlay:
     """Stands in for a play that failed validation, so that only its own action is rejected."""
 
-    id: UUID | None
-    action_id: UUID | None
-    field: str | None
+    def __init__(self, play_id: UUID | None, action_id: UUID | None, field: str | None) -> None:
+        self.id = play_id
+        self.action_id = action_id
+        self.field = field
 
 
 def _parse_play(value: Any) -> NewPlay | MalformedPlay:
@@ -109,6 +107,6 @@ def _read_uuid(value: Any, key: str) -> UUID | None:
 
 
 SubmittedPlay = Annotated[
-    NewPlay | SkipJsonSchema[MalformedPlay],
+    NewPlay | MalformedPlay,
     PlainValidator(_parse_play, json_schema_input_type=NewPlay),
 ]
