@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 
 import { LocalGameGate } from '@/components/GameLog/LocalGameGate';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
@@ -13,11 +13,10 @@ function GameStage({ gameId }: { gameId: string }) {
   return hasStarted ? <CaptureConsole /> : <StartScreen />;
 }
 
-export function CaptureScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+export function CaptureScreen({ gameId }: { gameId: string }) {
   return (
-    <LocalGameGate gameId={id}>
-      <GameStage gameId={id} />
+    <LocalGameGate gameId={gameId}>
+      <GameStage gameId={gameId} />
     </LocalGameGate>
   );
 }

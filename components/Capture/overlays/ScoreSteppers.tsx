@@ -12,7 +12,7 @@ import type { Side } from '@/utils/scoring/types';
 import type { ScoreCheck } from './useScoreCheck';
 
 /** The server's limit for one `score_adjustment`. */
-const MAX_POINT_DELTA = 99;
+const MAX_POINT_DELTA = 200;
 
 function ScoreStepper({ side, scoreCheck }: { side: Side; scoreCheck: ScoreCheck }) {
   const styles = useStyles();
