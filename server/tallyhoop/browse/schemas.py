@@ -134,9 +134,9 @@ class GameLogRow(ApiModel):
 
 
 class SeasonShot(ApiModel):
-    x: float
-    y: float
-    zone: ShotZone
+    x: float | None
+    y: float | None
+    zone: ShotZone | None
     is_made: bool
 
 
@@ -145,5 +145,5 @@ class PlayerPage(VisiblePlayer):
     seasons: list[PlayerSeason] = Field(description="Each roster of the child, latest first.")
     career: StatSummary | None
     game_log: list[GameLogRow] = Field(description="The final games for `team`, latest first.")
-    shots: list[SeasonShot] = Field(description="The located shots of `gameLog`.")
+    shots: list[SeasonShot] = Field(description="The field goal attempts of `gameLog`.")
     three_point_arc: ThreePointArc
