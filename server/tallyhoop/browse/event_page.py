@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from tallyhoop.browse.event_leaders import load_event_leaders
 from tallyhoop.browse.records import load_team_records
-from tallyhoop.browse.schemas import EventListing, EventPage, EventStanding, WinLossRecord
+from tallyhoop.browse.schemas import EMPTY_RECORD, EventListing, EventPage, EventStanding
 from tallyhoop.errors import NotFoundError
 from tallyhoop.events.models import Event
 from tallyhoop.games.models import Game
@@ -68,7 +68,7 @@ def _list_standings(session: Session, event: Event) -> list[EventStanding]:
     records = load_team_records(session, game_filter=is_event_game)
     standings = [
         EventStanding(
-            team=TeamSummary.model_validate(team), record=records.get(team.id, WinLossRecord())
+            team=TeamSummary.model_validate(team), record=records.get(team.id, EMPTY_RECORD)
         )
         for team in teams
     ]

@@ -40,11 +40,14 @@ class SearchResults(ApiModel):
 class WinLossRecord(ApiModel):
     """Covers final games, forfeits and score-only results included."""
 
-    wins: int = 0
-    losses: int = 0
-    ties: int = 0
-    points_for: int = 0
-    points_against: int = 0
+    wins: int
+    losses: int
+    ties: int
+    points_for: int
+    points_against: int
+
+
+EMPTY_RECORD = WinLossRecord(wins=0, losses=0, ties=0, points_for=0, points_against=0)
 
 
 class StatAverages(ApiModel):

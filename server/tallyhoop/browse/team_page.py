@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from tallyhoop.browse.game_lists import is_played_by, load_game_page, select_games_by_status
 from tallyhoop.browse.records import load_team_records
-from tallyhoop.browse.schemas import TeamPage, TeamPagePlayer, WinLossRecord
+from tallyhoop.browse.schemas import EMPTY_RECORD, TeamPage, TeamPagePlayer
 from tallyhoop.browse.stat_summaries import load_player_summaries, load_team_summary
 from tallyhoop.browse.visible_players import build_visible_player, select_visible_players
 from tallyhoop.errors import NotFoundError
@@ -33,7 +33,7 @@ def load_team_page(session: Session, *, team_id: UUID) -> TeamPage:
         **dict(TeamSummary.model_validate(team)),
         program_type=team.program_type,
         social_links=[SocialLink.model_validate(link) for link in team.social_links],
-        record=records.get(team.id, WinLossRecord()),
+        record=records.get(team.id, EMPTY_RECORD),
         schedule=_list_team_games(session, team, GameStatus.LIVE, GameStatus.SCHEDULED),
         results=_list_team_games(session, team, GameStatus.FINAL),
         roster=_list_roster(session, team),
