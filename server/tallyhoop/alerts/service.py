@@ -8,7 +8,7 @@ from tallyhoop.accounts.models import User
 from tallyhoop.alerts.messages import build_alert_message
 from tallyhoop.alerts.models import GameAlert, PushToken, UserAlert
 from tallyhoop.alerts.schemas import Alert
-from tallyhoop.games.summary import load_game_relationships
+from tallyhoop.games.summary import build_game_options
 from tallyhoop.orm import get_current_time
 from tallyhoop.pagination import load_page
 from tallyhoop.schemas import Page, PageQuery
@@ -19,7 +19,11 @@ MAX_DEVICE_COUNT = 10
 def list_alerts(session: Session, *, user: User, page: PageQuery) -> Page[Alert]:
     statement = (
         select(UserAlert)
-        .options(joinedload(UserAlert.game_alert).options(load_game_relationships(GameAlert.game)))
+        .options(
+            joinedload(UserAlert.game_alert)
+            .joinedload(GameAlert.game)
+            .options(*build_game_options())
+        )
         .where(UserAlert.user_id == user.id)
         .order_by(UserAlert.game_alert_id.desc())
     )

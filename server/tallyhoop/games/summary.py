@@ -63,7 +63,7 @@ class GameSummary(ApiModel):
     finalized_at: datetime | None
 
 
-def _build_game_options() -> list[Any]:
+def build_game_options() -> list[Any]:
     """Build the loader options for the relationships that `build_game_summary` reads."""
     return [
         joinedload(Game.home_team, innerjoin=True),
@@ -73,12 +73,12 @@ def _build_game_options() -> list[Any]:
 
 
 def select_games() -> Select[Game]:
-    return select(Game).options(*_build_game_options())
+    return select(Game).options(*build_game_options())
 
 
 def load_game_relationships(relationship: QueryableAttribute[Any]) -> ORMOption:
     """Load another model's `relationship` to a game as `select_games` would."""
-    return joinedload(relationship).options(*_build_game_options())
+    return joinedload(relationship).options(*build_game_options())
 
 
 def build_game_clock(game: Game) -> GameClock | None:

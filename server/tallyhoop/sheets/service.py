@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyhoop.accounts.models import User
@@ -21,10 +21,16 @@ from tallyhoop.teams.models import Team
 
 
 def list_staffed_teams(session: Session, *, user: User, page: PageQuery) -> Page[TeamSummary]:
+    """List the team with the newest sheet first."""
+    latest_sheet_time = (
+        select(func.max(StatSheet.finalized_at))
+        .where(StatSheet.team_id == Team.id)
+        .scalar_subquery()
+    )
     statement = (
         select(Team)
         .where(is_staffed_by(user), ~Team.is_opponent)
-        .order_by(Team.season.desc(), Team.search_name, Team.id)
+        .order_by(latest_sheet_time.desc().nulls_last(), Team.search_name, Team.id)
     )
     return load_page(session, statement, page=page, build_item=TeamSummary.model_validate)
 

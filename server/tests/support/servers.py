@@ -14,10 +14,10 @@ from tests.support.clients import ApiClient
 TIMEOUT_SECONDS = 30
 
 
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(condition, *, timeout_seconds=TIMEOUT_SECONDS):
+    deadline = time.monotonic() + timeout_seconds
     while not condition():
-        assert time.monotonic() < deadline, f"condition is still false after {TIMEOUT_SECONDS} s"
+        assert time.monotonic() < deadline, f"condition is still false after {timeout_seconds} s"
         time.sleep(0.01)
 
 

@@ -20,13 +20,18 @@ def build_lineup_section(content: SheetContent) -> list[Flowable]:
     teams = content.own_team_first
     if not any(team.box.lineups for team in teams):
         return []
-    row_pairs = zip_longest(*(_build_rows(team.box) for team in teams), fillvalue=[""] * 5)
+    left_rows, right_rows = (_build_rows(team.box) for team in teams)
+    row_pairs = zip_longest(left_rows, right_rows, fillvalue=[""] * len(_HEADER))
+    row_count = max(len(left_rows), len(right_rows))
     gap_index = len(_HEADER)
     table = build_data_table(
         [[*_HEADER, "", *_HEADER], *([*left, "", *right] for left, right in row_pairs)],
         [*_WIDTHS, style.COLUMN_GAP, *_WIDTHS],
         ("BACKGROUND", (gap_index, 0), (gap_index, -1), white),
-        ("LINEBELOW", (gap_index, 0), (gap_index, -1), 1.5, white),
+        ("LINEBELOW", (gap_index, 0), (gap_index, 0), 1.5, white),
+        ("LINEBELOW", (0, -1), (-1, -1), 1.5, white),
+        *_build_ending_commands(len(left_rows), row_count, first_column=0),
+        *_build_ending_commands(len(right_rows), row_count, first_column=gap_index + 1),
         ("ALIGN", (gap_index + 1, 0), (gap_index + 1, -1), "LEFT"),
         ("LEFTPADDING", (gap_index + 1, 0), (gap_index + 1, -1), 4),
     )
@@ -37,6 +42,16 @@ def build_lineup_section(content: SheetContent) -> list[Flowable]:
         Spacer(0, 2),
         table,
     ]
+
+
+def _build_ending_commands(
+    row_count: int, max_row_count: int, *, first_column: int
+) -> list[style.TableCommand]:
+    """Rule off one team's rows, and clear the stripes below them."""
+    last_column = first_column + len(_HEADER) - 1
+    rule = ("LINEBELOW", (first_column, row_count), (last_column, row_count), 0.5, style.RULE_COLOR)
+    blank = ("BACKGROUND", (first_column, row_count + 1), (last_column, -1), white)
+    return [rule, blank] if row_count < max_row_count else [rule]
 
 
 def _build_rows(box: TeamBoxScore) -> list[list[object]]:

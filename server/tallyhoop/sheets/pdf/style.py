@@ -50,7 +50,7 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
 
 
 def build_layout_table(
-    rows: Sequence[Sequence[Any]], widths: Sequence[float], *commands: TableCommand
+    rows: Sequence[list[Any]], widths: Sequence[float], *commands: TableCommand
 ) -> Table:
     """Build a table without padding or rules, to position other flowables."""
     paddings = (
@@ -70,7 +70,7 @@ def build_layout_table(
 
 
 def build_data_table(
-    rows: Sequence[Sequence[Any]], widths: Sequence[float], *commands: TableCommand
+    rows: Sequence[list[Any]], widths: Sequence[float], *commands: TableCommand
 ) -> Table:
     """Build a striped table whose first row is its header, repeated after a page break."""
     table = build_layout_table(
