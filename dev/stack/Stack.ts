@@ -15,7 +15,7 @@ export type StackOptions = {
   /** The interface that the API and the provider listen on, and the host in their public URLs. */
   bindHost: string;
   publicHost: string;
-  /** Receives the caught mail and the worker's schedule file. */
+  /** Receives the caught mail and the push log. */
   runDirectory: string;
   redisKeyPrefix: string;
   /** Replaces the database name in DATABASE_URL. */
@@ -53,8 +53,7 @@ export class Stack {
     this.api = this.addApiProcess('api', ports.api);
     this.worker = this.addPythonProcess('worker', [
       ...['celery', '--app', 'dev.worker', '--quiet', 'worker', '--pool', 'threads'],
-      ...['--without-mingle', '--without-gossip'],
-      ...['--beat', '--schedule', path.join(runDirectory, 'celerybeat-schedule')],
+      ...['--beat', '--without-mingle', '--without-gossip'],
     ]);
     const smtpArgs = ['dev.smtp_catcher', String(ports.smtp), this.mailDirectory];
     this.smtp = this.addPythonProcess('mail', smtpArgs, ports.smtp);
@@ -105,6 +104,8 @@ export class Stack {
     return {
       ...process.env,
       PYTHONUNBUFFERED: '1',
+      // Celery prints this in containers and CI, where everything runs as root.
+      PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
       REDIS_KEY_PREFIX: this.options.redisKeyPrefix,
       PUBLIC_URL: this.publicUrl,
       SESSION_SECRET: 'a-session-secret-for-development-only',

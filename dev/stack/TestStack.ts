@@ -6,7 +6,7 @@ import { findFreePort, LOOPBACK_HOST } from './network';
 import { OUTPUT_DIRECTORY } from './paths';
 import { Stack, type StackOptions } from './Stack';
 
-const ROUTINE_LINE_PATTERN = /\[info|^Mail to|^\s*$/;
+const ROUTINE_LINE_PATTERN = /\[info|^Mail to|Warm shutdown|^\s*$/;
 
 function printUnusualLine(name: string, line: string): void {
   if (!ROUTINE_LINE_PATTERN.test(line)) console.error(`[${name}] ${line}`);
