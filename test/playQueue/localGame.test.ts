@@ -1,7 +1,8 @@
 import { POLL_INTERVAL_MS } from '@/services/playQueue/GameSync';
 import { getRemainingSeconds } from '@/utils/gameClock';
 
-import { advanceTime, buildDraft, NETWORK_ERROR, TestDevice } from './support/TestDevice';
+import { NETWORK_ERROR } from './support/SimulatedDevice';
+import { advanceTime, buildDraft, TestDevice } from './support/TestDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

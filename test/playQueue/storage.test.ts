@@ -5,7 +5,8 @@ import type { QueuedAction } from '@/services/playQueue/types';
 import { buildPlays } from '@/test/scoring/buildPlays';
 import { buildScorerGame } from '@/test/support/scorerGame';
 
-import { advanceTime, buildDraft, NETWORK_ERROR, TestDevice } from './support/TestDevice';
+import { NETWORK_ERROR } from './support/SimulatedDevice';
+import { advanceTime, buildDraft, TestDevice } from './support/TestDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,7 +1,8 @@
 import { ApiError } from '@/services/apiError';
 import { getBackoffMs } from '@/services/playQueue/RetryingTask';
 
-import { advanceTime, buildDraft, NETWORK_ERROR, TestDevice } from './support/TestDevice';
+import { NETWORK_ERROR } from './support/SimulatedDevice';
+import { advanceTime, buildDraft, TestDevice } from './support/TestDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -40,7 +41,7 @@ describe('when the server commits a batch and the reply is lost', () => {
     const { intercept } = device;
     device.intercept = async (deliver) => {
       device.intercept = intercept;
-      deliver();
+      await deliver();
       throw NETWORK_ERROR;
     };
     await device.record(buildDraft('fg2_made'));

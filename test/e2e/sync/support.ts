@@ -1,0 +1,71 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getData, type ApiUser } from '@/dev/api/client';
+import { fetchGameLog, sendPlays } from '@/dev/api/plays';
+import { buildStarterPlays, createGameScenario, type ScenarioOptions } from '@/dev/api/scenario';
+
+import { getTestStack } from '../support/testStack';
+import { signIn } from '../support/users';
+
+export const STARTER_PLAY_COUNT = 10;
+
+/** Creates a live game whose log holds only the starters. */
+export async function createStartedGame(operator: ApiUser, options?: ScenarioOptions) {
+  const scenario = await createGameScenario(operator, options);
+  await sendPlays(operator, scenario.game.id, buildStarterPlays(scenario));
+  return scenario;
+}
+
+export async function openConsole(page: Page, user: ApiUser, gameId: string): Promise<void> {
+  await signIn(page, user);
+  await page.goto(`/score/${gameId}`);
+  await expectSyncState(page, 'All plays sent');
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getLogRows(page: Page, text: string | RegExp) {
+  return page.getByRole('group', { name: 'Play log' }).getByRole('button', { name: text });
+}
+
+export async function expectSyncState(page: Page, label: string): Promise<void> {
+  await expect(getButton(page, `Sync: ${label}`)).toBeVisible({ timeout: 30_000 });
+}
+
+export async function expectScore(page: Page, teamName: string, points: number): Promise<void> {
+  await expect(page.getByRole('group', { name: `${teamName}: ${points},` })).toBeVisible();
+}
+
+/** `player` starts a player button's label, such as "#12 Maya". */
+export async function recordStat(page: Page, stat: string, player: string): Promise<void> {
+  await getButton(page, stat).click();
+  await getButton(page, new RegExp(`^${player}`)).click();
+}
+
+/** Records a made two from the middle of the court, on a tablet. */
+export async function recordTwo(page: Page, player: string): Promise<void> {
+  await getButton(page, /^Court:/).click();
+  await getButton(page, new RegExp(`^Made: ${player}`)).click();
+}
+
+/** Cuts off the API and leaves the app's own files, which a phone has installed, reachable. */
+export async function disconnectApi(page: Page): Promise<void> {
+  await page.route(`${getTestStack().apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+}
+
+export function reconnectApi(page: Page): Promise<void> {
+  return page.unroute(`${getTestStack().apiUrl}/**`);
+}
+
+/** The types of the server's plays after the starters, in order of arrival. */
+export async function fetchStoredTypes(user: ApiUser, gameId: string): Promise<string[]> {
+  const { plays } = await fetchGameLog(user, gameId);
+  return plays.slice(STARTER_PLAY_COUNT).map((play) => play.type);
+}
+
+export function fetchBoxScore(user: ApiUser, gameId: string) {
+  const params = { path: { slug_or_id: gameId } };
+  return getData(user.api.GET('/games/{slug_or_id}/box', { params }));
+}
