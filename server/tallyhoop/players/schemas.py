@@ -12,7 +12,7 @@ class PlayerFields(ApiModel):
     last_name: NameOrEmpty = ""
     jersey: Jersey = ""
     # Declared last, because its validator reads the other two.
-    first_name: NameOrEmpty = Field(default="", validate_default=True)
+    first_name: NameOrEmpty = Field(description="May be empty when only the jersey is known.")
 
     @field_validator("first_name")
     @classmethod
