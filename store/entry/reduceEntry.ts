@@ -3,7 +3,7 @@ import { getShotValue } from '@/utils/court';
 import { recordFieldGoal, recordFreeThrow, recordRebound } from './shots';
 import { answerPrompt, getPromptEntry, getResumablePrompt, recordStat } from './stats';
 import { buildDraft } from './targets';
-import type { Entry, EntryContext, EntryEvent, Target, Transition } from './types';
+import type { Entry, EntryContext, EntryEvent, Stat, Target, Transition } from './types';
 
 type EventOf<Type> = Extract<EntryEvent, { type: Type }>;
 
@@ -55,10 +55,10 @@ function cancelEntry(entry: Entry): Entry {
   return getPromptEntry(entry.mode === 'stat' ? entry.suspendedPrompt : null);
 }
 
-function selectStat(entry: Entry, { stat, variant }: EventOf<'statSelected'>): Entry {
-  if (entry.mode === 'stat' && entry.stat === stat && !variant) return cancelEntry(entry);
+function selectStat(entry: Entry, stat: Stat): Entry {
+  if (entry.mode === 'stat' && entry.stat === stat) return cancelEntry(entry);
   const suspendedPrompt = getResumablePrompt(entry, stat);
-  return { mode: 'stat', stat, variant: variant ?? null, suspendedPrompt };
+  return { mode: 'stat', stat, variant: null, suspendedPrompt };
 }
 
 /** Ends any offer, but keeps Free throw selected for the next attempt. */
@@ -83,7 +83,7 @@ export function reduceEntry(entry: Entry, event: EntryEvent, context: EntryConte
       // Not a toggle: a scorer who taps Free throw before each attempt must stay in this mode.
       return { entry: { mode: 'freeThrow', shooter: null, isReboundOpen: false } };
     case 'statSelected':
-      return { entry: selectStat(entry, event) };
+      return { entry: selectStat(entry, event.stat) };
     case 'variantToggled':
       if (entry.mode !== 'stat') return { entry };
       return {

@@ -39,8 +39,11 @@ export function isSelectedShooter(entry: Entry, target: Target): boolean {
   return isShooting && isSameTarget(entry.shooter, target);
 }
 
-/** Whether the row of `target` splits into Made and Miss. */
+/**
+ * Whether the row of `target` splits into Made and Miss. After a free throw only its shooter's
+ * does, so that a late tap on the rebounder cannot score a point.
+ */
 export function isAwaitingResult(entry: Entry, target: Target): boolean {
-  if (entry.mode === 'freeThrow') return !entry.isReboundOpen || isSelectedShooter(entry, target);
+  if (entry.mode === 'freeThrow') return entry.shooter === null || isSelectedShooter(entry, target);
   return entry.mode === 'shot';
 }

@@ -54,7 +54,7 @@ export type EntryEvent =
   | { type: 'unlocatedShotSelected'; value: ShotValue }
   | { type: 'shotValueToggled' }
   | { type: 'freeThrowSelected' }
-  | { type: 'statSelected'; stat: Stat; variant?: StatVariant }
+  | { type: 'statSelected'; stat: Stat }
   | { type: 'variantToggled'; variant: StatVariant }
   | { type: 'targetTapped'; target: Target }
   /** `target` defaults to the shooter already selected. */

@@ -40,6 +40,16 @@ describe('prompts', () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Error);
   });
 
+  test('after a free throw, only its shooter’s row can score the next one', async () => {
+    const driver = await renderConsole();
+    await driver.tap('Free throw');
+    await driver.tap(/^Miss: #12 /);
+
+    await advanceTime(PROMPT_TIMEOUT_MS);
+
+    expect(screen.getByRole('button', { name: /^Made: / })).toHaveAccessibleName(/#12 /);
+  });
+
   test('a recorded play is confirmed by a haptic', async () => {
     const driver = await renderConsole();
 

@@ -45,6 +45,7 @@ export function ConsoleButton(props: ConsoleButtonProps) {
   const enabledTone = isSelected ? 'inverse' : tone;
   const { fill, border, content } = TONES[disabled ? 'disabled' : enabledTone];
   const toneStyle = { backgroundColor: colors[fill], borderColor: colors[border] };
+  const canWrap = !icon && !detail && label.includes(' ');
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -58,7 +59,9 @@ export function ConsoleButton(props: ConsoleButtonProps) {
         variant={isCompact ? 'captionMedium' : 'bodyMedium'}
         color={content}
         align="center"
-        numberOfLines={icon || detail ? 1 : 2}
+        numberOfLines={canWrap ? 2 : 1}
+        adjustsFontSizeToFit={!canWrap}
+        style={!isCompact && styles.label}
       >
         {label}
       </ConsoleText>
@@ -81,9 +84,10 @@ const useStyles = createStyles(() => ({
     minHeight: CONSOLE_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
+    paddingHorizontal: 2,
     borderWidth: 1.5,
     borderRadius: radius.md,
   },
+  label: { fontSize: 15 },
   compactDetail: { fontSize: 11, lineHeight: 14 },
 }));

@@ -45,7 +45,7 @@ export function PlayerTile(props: PlayerTileProps) {
       ]}
     >
       {title ? (
-        <ConsoleText variant="display" color={contentColor}>
+        <ConsoleText variant={title.length > 2 ? 'scoreSmall' : 'display'} color={contentColor}>
           {title}
         </ConsoleText>
       ) : (

@@ -57,7 +57,7 @@ export function ActionPad({ isShort }: { isShort: boolean }) {
     <OverlayButton {...TILE_PROPS} label="Log" icon="list-outline" overlay={{ name: 'log' }} />
   );
   return (
-    <View>
+    <View style={{ flexGrow: isShort ? 2 : 3 }}>
       <TileGrid columnCount={COLUMN_COUNT} gap={PHONE_GAP}>
         {(isShort ? FREQUENT_ACTIONS : ALL_ACTIONS).map((action) => (
           <ActionButton key={action} action={action} isCompact />

@@ -15,7 +15,7 @@ const TEXT_COLORS = { idle: 'textSecondary', active: 'onInverse', warning: 'yell
 export function PromptBar({ isPhone = false }: { isPhone?: boolean }) {
   const styles = useStyles();
   const { tone, message, buttons } = usePromptContent(isPhone);
-  const isCrowded = isPhone && buttons.length > 2;
+  const isCrowded = buttons.length > 2;
   return (
     <View style={isPhone ? layoutStyles.phoneRow : layoutStyles.tabletRow}>
       <View style={[styles.message, styles[tone], isCrowded && styles.crowdedMessage]}>
@@ -25,6 +25,7 @@ export function PromptBar({ isPhone = false }: { isPhone?: boolean }) {
           color={TEXT_COLORS[tone]}
           align={tone === 'idle' ? 'center' : 'left'}
           numberOfLines={isPhone ? 3 : 2}
+          style={!isPhone && tone !== 'idle' && styles.largeText}
         >
           {message}
         </ConsoleText>
@@ -49,10 +50,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.md,
   },
+  largeText: { fontSize: 18 },
   crowdedMessage: { paddingHorizontal: spacing.sm },
   idle: { borderWidth: 1, borderColor: colors.divider },
   active: { backgroundColor: colors.inverse },
   warning: { backgroundColor: colors.yellowTint },
-  button: { width: 84 },
+  button: { width: 88 },
   crowdedButton: { width: 68 },
 }));

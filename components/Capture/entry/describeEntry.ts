@@ -67,7 +67,9 @@ function describeFreeThrow(entry: FreeThrowEntry, shooterName: string | null): E
   const options = shooterName ? [...RESULTS, DONE] : [entry.shooter ? DONE : CANCEL];
   if (entry.isReboundOpen) return { message: 'Next attempt, or tap the rebounder.', options };
   if (shooterName) return { message: `${shooterName} at the line`, options };
-  const message = entry.shooter ? 'Next free throw, or carry on.' : 'Free throw. Who shot it?';
+  const message = entry.shooter
+    ? 'Tap the next free throw, or carry on.'
+    : 'Free throw. Who shot it?';
   return { message, options };
 }
 

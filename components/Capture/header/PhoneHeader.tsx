@@ -37,11 +37,9 @@ function TeamStatus({ side, isWide }: { side: Side; isWide: boolean }) {
         <ConsoleText color="onTeam" style={styles.caption}>
           Fouls {foulCount}
         </ConsoleText>
-        {bonusLabel && (
-          <ConsoleText color="onTeam" style={[styles.caption, styles.bonus]}>
-            {bonusLabel}
-          </ConsoleText>
-        )}
+        <ConsoleText color="onTeam" style={[styles.caption, styles.bonus]}>
+          {bonusLabel}
+        </ConsoleText>
       </View>
     </View>
   );
@@ -71,8 +69,9 @@ const styles = StyleSheet.create({
   homeTeam: { flexDirection: 'row-reverse' },
   name: { flex: 1 },
   counts: { minWidth: 54, alignItems: 'center' },
-  score: { fontFamily: fonts.displayBold, fontSize: 32, lineHeight: 38 },
+  score: { fontFamily: fonts.displayBold, fontSize: 32, lineHeight: 36, marginTop: 2 },
   caption: { fontSize: 11, lineHeight: 13 },
-  bonus: { fontFamily: fonts.bold },
+  // Keeps its height when empty, so that the score does not move.
+  bonus: { minHeight: 13, fontFamily: fonts.bold },
   syncIndicator: { width: CONSOLE_TARGET_SIZE, height: CONSOLE_TARGET_SIZE },
 });

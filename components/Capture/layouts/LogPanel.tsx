@@ -18,4 +18,4 @@ export function LogPanel({ height }: { height: number }) {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { width: 128, gap: TABLET_GAP } });
+const styles = StyleSheet.create({ buttons: { width: 136, gap: TABLET_GAP } });

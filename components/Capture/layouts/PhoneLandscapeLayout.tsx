@@ -16,6 +16,7 @@ const MIN_CONTROLS_WIDTH = LINEUP_SIZE * PHONE_ROW_HEIGHT - PHONE_GAP;
 
 export function PhoneLandscapeLayout({ width, height }: Size) {
   const controlsWidth = Math.max(MIN_CONTROLS_WIDTH, Math.floor(width / 2));
+  const controlsHeight = height - HEADER_HEIGHT - spacing.sm;
   return (
     <>
       <PhoneHeader isWide />
@@ -27,7 +28,11 @@ export function PhoneLandscapeLayout({ width, height }: Size) {
         <View style={{ width: controlsWidth }}>
           {/* Scrolls only where system bars leave less than four rows of height. */}
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
-            <PhoneControls width={controlsWidth} maxHeight={height - HEADER_HEIGHT - spacing.sm} />
+            <PhoneControls
+              width={controlsWidth}
+              maxHeight={controlsHeight}
+              preferredHeight={controlsHeight}
+            />
           </ScrollView>
         </View>
       </ConsoleBody>
@@ -37,5 +42,5 @@ export function PhoneLandscapeLayout({ width, height }: Size) {
 
 const styles = StyleSheet.create({
   column: { gap: PHONE_GAP },
-  controls: { flexGrow: 1, justifyContent: 'space-between', gap: PHONE_GAP },
+  controls: { flexGrow: 1 },
 });

@@ -42,7 +42,7 @@ export function ConsoleMenu({ sections, onClose }: ConsoleMenuProps) {
               <AppText role="heading" variant="overline" color="textSecondary">
                 {title}
               </AppText>
-              <TileGrid columnCount={COLUMN_COUNT} gap={TABLET_GAP}>
+              <TileGrid columnCount={Math.min(COLUMN_COUNT, items.length)} gap={TABLET_GAP}>
                 {items.map((item) => (
                   <ConsoleButton key={item.label} {...item} style={layoutStyles.fill} />
                 ))}

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 
+import { ConsoleSheet } from './ConsoleSheet';
 import { ScoreSteppers } from './ScoreSteppers';
 import { useScoreCheck } from './useScoreCheck';
 
@@ -13,8 +13,7 @@ export function FixScoreSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet
-      isOpen
+    <ConsoleSheet
       onClose={onClose}
       title="Match the scoreboard"
       subtitle="The difference goes to the team. To credit a player, fix the play in the log."
@@ -28,6 +27,6 @@ export function FixScoreSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <ScoreSteppers scoreCheck={scoreCheck} />
-    </Sheet>
+    </ConsoleSheet>
   );
 }

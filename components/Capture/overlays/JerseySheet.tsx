@@ -5,13 +5,14 @@ import { NumberPad } from '@/components/Capture/controls/NumberPad';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
-import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/tokens';
 import { useTeam } from '@/hooks/Capture/useTeam';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import { formatNameWithJersey } from '@/utils/playerNames';
 import type { Side } from '@/utils/scoring/types';
+
+import { ConsoleSheet } from './ConsoleSheet';
 
 const MAX_JERSEY_LENGTH = 2;
 
@@ -46,8 +47,7 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
 
   const saveLabel = player ? 'Save jersey' : 'Add to roster';
   return (
-    <Sheet
-      isOpen
+    <ConsoleSheet
       onClose={onClose}
       title={player ? 'Change jersey' : 'Add player'}
       subtitle={player ? formatNameWithJersey(player) : team.name}
@@ -60,7 +60,7 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
         {isTaken ? `Another player already wears #${jersey}.` : hint}
       </AppText>
       <NumberPad digits={jersey} maxLength={MAX_JERSEY_LENGTH} onChange={setJersey} />
-    </Sheet>
+    </ConsoleSheet>
   );
 }
 

@@ -7,11 +7,12 @@ import { StepButtons } from '@/components/Capture/controls/StepButtons';
 import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { formatClock } from '@/utils/gameClock';
 import { getPeriodName } from '@/utils/periods';
 import { getPeriodSeconds } from '@/utils/scoring/clock';
+
+import { ConsoleSheet } from './ConsoleSheet';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -39,8 +40,7 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet
-      isOpen
+    <ConsoleSheet
       onClose={onClose}
       title="Set clock"
       footer={
@@ -75,7 +75,7 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
         </View>
       </View>
       <NumberPad digits={digits} maxLength={MAX_DIGIT_COUNT} onChange={setDigits} />
-    </Sheet>
+    </ConsoleSheet>
   );
 }
 

@@ -7,7 +7,6 @@ import { PlayerGrid } from '@/components/Capture/controls/PlayerGrid';
 import { TeamSwitch } from '@/components/Capture/controls/TeamSwitch';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { LINEUP_SIZE } from '@/constants/console';
 import { spacing } from '@/constants/tokens';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
@@ -17,6 +16,7 @@ import type { Side } from '@/utils/scoring/types';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { AddPlayerButton } from './AddPlayerButton';
+import { ConsoleSheet } from './ConsoleSheet';
 import { EditJerseysButton } from './EditJerseysButton';
 import { buildSubstitutionDrafts, planSubstitution, type TeamSubstitution } from './substitution';
 
@@ -78,7 +78,7 @@ export function SubstitutionSheet({ initialSide, onClose }: SubstitutionSheetPro
     </>
   );
   return (
-    <Sheet isOpen onClose={onClose} title="Substitution" footer={footer}>
+    <ConsoleSheet onClose={onClose} title="Substitution" footer={footer}>
       <TeamSwitch value={side} onChange={setSide} />
       {plans[side].onCourt.length > 0 && (
         <View style={styles.group}>
@@ -105,7 +105,7 @@ export function SubstitutionSheet({ initialSide, onClose }: SubstitutionSheetPro
         <AddPlayerButton side={side} onAdded={(id) => togglePlayer({ id })} />
         <EditJerseysButton side={side} />
       </View>
-    </Sheet>
+    </ConsoleSheet>
   );
 }
 

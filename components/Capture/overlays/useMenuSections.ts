@@ -33,7 +33,6 @@ export function usePlaySection(isPhone: boolean): MenuSection {
     ...actions.map((action) => buildItem(ACTIONS[action].label, getActionEvent(action))),
     buildItem('2-pointer', { type: 'unlocatedShotSelected', value: 2 }, 'No location'),
     buildItem('3-pointer', { type: 'unlocatedShotSelected', value: 3 }, 'No location'),
-    buildItem('Technical foul', { type: 'statSelected', stat: 'foul', variant: 'technical' }),
   ];
   return { title: 'Plays', items };
 }

@@ -34,12 +34,19 @@ type TeamPanelProps = {
   columnCount: number;
   /** The rows are too narrow for a name beside the points. */
   isDense: boolean;
+  /** Puts Subs and Timeout in the grid's last cells, instead of in a row of their own. */
+  hasInlineTools?: boolean;
   style: StyleProp<ViewStyle>;
 };
 
 /** A team's buttons on a tablet. They scroll only when a whole roster does not fit. */
-export function TeamPanel({ side, slots, columnCount, isDense, style }: TeamPanelProps) {
+export function TeamPanel(props: TeamPanelProps) {
+  const { side, slots, columnCount, isDense, hasInlineTools, style } = props;
   const team = useTeam(side);
+  const tools = [
+    <SubstitutionButton key="substitution" side={side} />,
+    <TimeoutButton key="timeout" side={side} />,
+  ];
   return (
     <View style={[styles.panel, style]}>
       <ScrollView
@@ -55,12 +62,10 @@ export function TeamPanel({ side, slots, columnCount, isDense, style }: TeamPane
             <TeamBadge team={team} size={isDense ? DENSE_DISC_SIZE : DISC_SIZE} />
             <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>Team</ConsoleText>
           </TargetRow>
+          {hasInlineTools && tools}
         </TileGrid>
       </ScrollView>
-      <View style={layoutStyles.tabletRow}>
-        <SubstitutionButton side={side} />
-        <TimeoutButton side={side} />
-      </View>
+      {!hasInlineTools && <View style={layoutStyles.tabletRow}>{tools}</View>}
     </View>
   );
 }

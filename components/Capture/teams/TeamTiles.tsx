@@ -48,7 +48,7 @@ export function TeamTiles({ side, slots, rowCount, width }: TeamTilesProps) {
     columnCount === LINEUP_SIZE ? width : (width / SCROLLING_VISIBLE_COLUMNS) * columnCount;
   const height = rowCount * (CONSOLE_TARGET_SIZE + PHONE_GAP) - PHONE_GAP;
   return (
-    <View style={{ height }}>
+    <View style={{ height, flexGrow: rowCount }}>
       {isTeamPickerOpen && <TeamPicker side={side} />}
       <ScrollView
         horizontal

@@ -3,6 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 /** Shares of the court view's height, down its centre line. */
 const COURT_DEPTHS = { 2: 0.2, 3: 0.96 };
 
+export type ConsolePlayer = { jersey: string; teamName: string };
+
 /** Drives the capture console's tablet layout. A player is named by jersey and team. */
 export class ConsolePage {
   constructor(readonly page: Page) {}
@@ -16,7 +18,7 @@ export class ConsolePage {
   }
 
   getPlayerButton({ jersey, teamName }: ConsolePlayer, prefix = ''): Locator {
-    return this.getButton(new RegExp(`^${prefix}#${jersey}\\b.*, ${teamName}`));
+    return this.getButton(new RegExp(`^${prefix}#${jersey}\\b.*, ${teamName}($|, \\d+ point)`));
   }
 
   async tap(...names: (string | RegExp)[]): Promise<void> {
@@ -43,6 +45,16 @@ export class ConsolePage {
     await this.page.touchscreen.tap(x, y);
   }
 
+  async recordShot(shooter: ConsolePlayer, shot: { value: 2 | 3; isMade: boolean }): Promise<void> {
+    await this.tapCourt(shot.value);
+    await this.tapResult(shooter, shot.isMade);
+  }
+
+  async recordStat(buttonName: string, player: ConsolePlayer): Promise<void> {
+    await this.tap(buttonName);
+    await this.tapPlayer(player);
+  }
+
   async togglePlayers(players: ConsolePlayer[]): Promise<void> {
     for (const { jersey, teamName } of players) {
       const name = new RegExp(`^#${jersey}\\b.*, ${teamName}`);
@@ -50,5 +62,3 @@ export class ConsolePage {
     }
   }
 }
-
-export type ConsolePlayer = { jersey: string; teamName: string };
