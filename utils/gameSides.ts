@@ -14,3 +14,11 @@ export function getScore(game: { homeScore: number; awayScore: number }, side: S
 export function getOppositeSide(side: Schema<'Side'>): Schema<'Side'> {
   return side === 'home' ? 'away' : 'home';
 }
+
+/** "W 54–52", "L 41–48" or "T 40–40", from the view of `side`. */
+export function formatResult(game: Schema<'GameSummary'>, side: Schema<'Side'>): string {
+  const score = getScore(game, side);
+  const opponentScore = getScore(game, getOppositeSide(side));
+  if (score === opponentScore) return `T ${score}–${opponentScore}`;
+  return `${score > opponentScore ? 'W' : 'L'} ${score}–${opponentScore}`;
+}

@@ -38,16 +38,10 @@ export function isInProgress(phase: GamePhase): boolean {
   return phase === 'live' || phase === 'break';
 }
 
-/** Ending a period moves the clock to the next one, unless the game may be over. */
-function getEndedPeriod({ clock }: Game): number {
-  if (!clock) return 1;
-  return clock.clockSec === 0 ? clock.period : Math.max(1, clock.period - 1);
-}
-
-function getResultLabel({ resultType, clock, periods }: Game): string {
+function getResultLabel({ resultType, currentPeriod, periods }: Game): string {
   if (resultType === 'forfeit') return 'Forfeit';
-  const isOvertime = resultType === 'plays' && clock && clock.period > periods;
-  return isOvertime ? `Final/${getPeriodLabel(clock.period, periods)}` : 'Final';
+  const isOvertime = resultType === 'plays' && currentPeriod > periods;
+  return isOvertime ? `Final/${getPeriodLabel(currentPeriod, periods)}` : 'Final';
 }
 
 export function getGameStatusText(game: Game, nowMs: number): GameStatusText {
@@ -58,11 +52,11 @@ export function getGameStatusText(game: Game, nowMs: number): GameStatusText {
     case 'scheduled':
       return { ...status, label: getDay(), detail: formatStartTime(game.startAt, game.timeZone) };
     case 'live': {
-      const label = getPeriodLabel(game.clock?.period ?? 1, game.periods);
+      const label = getPeriodLabel(game.currentPeriod, game.periods);
       return { ...status, label, clock: game.tracksClock ? (game.clock ?? null) : null };
     }
     case 'break':
-      return { ...status, label: getBreakLabel(getEndedPeriod(game), game.periods) };
+      return { ...status, label: getBreakLabel(game.currentPeriod, game.periods) };
     case 'inactive':
       return { ...status, label: 'Unofficial', detail: getDay() };
     case 'final':

@@ -1,7 +1,7 @@
 import type { Schema } from '@/types/api';
 
+import { formatCount } from './formatCount';
 import {
-  formatCount,
   formatMinutes,
   formatPercentage,
   formatShooting,

@@ -49,11 +49,10 @@ export function formatSigned(value: number | null, fractionDigits = 0): string {
 }
 
 /** "7–2", or "7–2–1" with ties. */
-export function formatRecord({ wins, losses, ties }: Schema<'TeamRecord'>): string {
+export function formatRecord({ wins, losses, ties }: Schema<'WinLossRecord'>): string {
   return ties ? `${wins}–${losses}–${ties}` : `${wins}–${losses}`;
 }
 
-/** "1 rebound" or "3 rebounds". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+export function describeRecord({ wins, losses, ties }: Schema<'WinLossRecord'>): string {
+  return `won ${wins}, lost ${losses}${ties ? `, tied ${ties}` : ''}`;
 }

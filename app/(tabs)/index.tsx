@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function TallyhoopRoute() {
-  return <Screen isTabRoot title="Tallyhoop" />;
-}
+export { HomeScreen as default } from '@/components/Home/HomeScreen';

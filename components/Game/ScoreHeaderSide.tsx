@@ -10,7 +10,7 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Schema } from '@/types/api';
 import { getScore, getTeam } from '@/utils/gameSides';
 import { getLosingSide } from '@/utils/gameStatus';
-import { formatCount } from '@/utils/statFormat';
+import { formatCount } from '@/utils/formatCount';
 
 import { ScoreText } from './ScoreText';
 

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius } from '@/constants/tokens';
+import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { MAX_TABLE_FONT_SCALE } from './statTableStyles';
@@ -11,6 +12,7 @@ export type StatRowName = {
   name: string;
   /** Shown before the name. An empty string keeps the names aligned. */
   jersey?: string;
+  badge?: ReactNode;
   caption?: string;
   isOnCourt?: boolean;
   isTotal?: boolean;
@@ -30,6 +32,7 @@ export function StatTableNameCell({ row, sentence, style }: StatTableNameCellPro
           {row.jersey}
         </AppText>
       )}
+      {row.badge && <View style={styles.badge}>{row.badge}</View>}
       <View style={styles.names}>
         <AppText
           {...textProps}
@@ -64,6 +67,7 @@ export function StatTableNameCell({ row, sentence, style }: StatTableNameCellPro
 
 const useStyles = createStyles(({ colors }) => ({
   jersey: { minWidth: 19 },
+  badge: { marginRight: spacing.xs },
   names: { flexShrink: 1 },
   name: { lineHeight: 17 },
   onCourtDot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.green },

@@ -1,0 +1,23 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/tokens';
+
+/** A row of chips that scrolls sideways through the screen's gutters. */
+export function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.md },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+});
