@@ -48,3 +48,12 @@ export function formatDayRange(startDay: string, endDay: string): string {
   if (isSameMonth) return `${start}–${Number(endDay.slice(8))}, ${year}`;
   return `${start} – ${formatShortDate(endDay, 'UTC')}, ${year}`;
 }
+
+/** "January 9, 2027" on this device. */
+export function formatLongDate(instant: string): string {
+  return formatInstant(instant, { year: 'numeric', month: 'long', day: 'numeric' });
+}
+
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

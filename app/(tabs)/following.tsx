@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function FollowingRoute() {
-  return <Screen isTabRoot title="Following" />;
-}
+export { FollowingScreen as default } from '@/components/Following/FollowingScreen';

@@ -6,7 +6,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
 import { useGameList } from '@/hooks/Browse/useBrowseQueries';
 import type { GameListFilter } from '@/services/api/browse';
-import type { Schema } from '@/types/api';
+import { mergePages } from '@/services/api/pagination';
 
 import { GameSectionList } from './GameSectionList';
 import { RefreshFailureNotice } from './RefreshFailureNotice';
@@ -16,12 +16,6 @@ const TEXTS = {
   scheduled: { title: 'Upcoming', emptyTitle: 'No upcoming games' },
   final: { title: 'Finals', emptyTitle: 'No finished games yet' },
 };
-
-/** A game can move to the next page between two requests, and so arrive twice. */
-function mergePages(pages: Schema<'Page_GameSummary_'>[]) {
-  const games = pages.flatMap((page) => page.items);
-  return [...new Map(games.map((game) => [game.id, game])).values()];
-}
 
 /** Every game in one status, behind the "See all" links of Home and Team. */
 export function GameListScreen() {

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useApiClient } from '@/contexts/ApiClientContext';
 import { useSession } from '@/contexts/SessionContext';
 import { fetchAlerts, fetchUnreadAlertCount, markAlertsRead } from '@/services/api/alerts';
+import { mergePages } from '@/services/api/pagination';
 import type { Schema } from '@/types/api';
 
 import { alertKeys } from './alertKeys';
@@ -18,10 +19,7 @@ export function useAlerts() {
     queryFn: ({ pageParam }) => fetchAlerts(api, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
-    // An alert that arrives between two pages shifts the offsets, and repeats a row.
-    select: ({ pages }) => [
-      ...new Map(pages.flatMap((page) => page.items).map((alert) => [alert.id, alert])).values(),
-    ],
+    select: ({ pages }) => mergePages(pages),
     subscribed: useIsFocused(),
     refetchInterval: ALERT_POLL_INTERVAL_MS,
     meta: { persist: true },

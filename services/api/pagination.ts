@@ -13,3 +13,9 @@ export async function fetchAllPages<Item>(api: AxiosInstance, path: string): Pro
   }
   return items;
 }
+
+/** Joins an infinite query's pages. A row that moved between two requests arrives twice. */
+export function mergePages<Item extends { id: unknown }>(pages: Page<Item>[]): Item[] {
+  const items = pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

@@ -7,7 +7,7 @@ from cryptography.hazmat.primitives.asymmetric import ec
 
 
 def write_loopback_certificate(directory):
-    """Write a self-signed certificate for 127.0.0.1 and its key to one file, and return its path."""
+    """Write a self-signed certificate for 127.0.0.1 and its key to one file. Return its path."""
     key = ec.generate_private_key(ec.SECP256R1())
     name = x509.Name.from_rfc4514_string("CN=loopback")
     now = datetime.now(UTC)

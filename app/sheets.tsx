@@ -1,0 +1,1 @@
+export { StatSheetsScreen as default } from '@/components/Sheets/StatSheetsScreen';

@@ -1,0 +1,4 @@
+export const subscriptionKeys = {
+  status: ['subscription', 'status'] as const,
+  plan: ['subscription', 'plan'] as const,
+};
