@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SOCIAL_LINK_KINDS } from '@/constants/socialLinks';
 import { spacing } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStaffedTeams } from '@/hooks/Sheets/useStaffedTeams';
+import { useStaffedTeams } from '@/hooks/Sheets/useSheetQueries';
 import { showToast } from '@/store/toastStore';
 import type { Schema } from '@/types/api';
 
