@@ -24,6 +24,6 @@
 {% block body %}
 <main>{% block content %}{% endblock %}</main>
 {% endblock %}
-<footer>No account needed. No advertising, no tracking.</footer>
+<footer>Free to watch. No advertising, no tracking.</footer>
 </body>
 </html>
