@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { ApiError, getErrorMessage } from '@/services/apiError';
@@ -21,6 +21,14 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const isInFlightRef = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // The message describes the last attempt, so the next edit clears it.
+  useEffect(() => {
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && setErrorMessage(null),
+    });
+  }, [form]);
 
   function reportInvalidInput() {
     setErrorMessage(INVALID_INPUT_MESSAGE);

@@ -17,7 +17,7 @@ const TITLE = 'New club or school';
 
 function NewOrganizationForm() {
   const creation = useCreateOrganization();
-  const form = useForm({
+  const form = useForm<Schema<'OrganizationFields'>>({
     resolver: zodResolver(organizationFormSchema),
     mode: 'onTouched',
     defaultValues: { name: '', type: 'club' },

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '@/components/Browse/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { ShareSheet } from '@/components/ui/ShareSheet';
-import { spacing } from '@/constants/tokens';
 import { usePortalRefresh } from '@/hooks/Manage/usePortalRefresh';
-import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Schema } from '@/types/api';
 import type { PortalScope } from '@/utils/portalScope';
 
@@ -44,9 +42,7 @@ function ShareTeamButton({ team }: { team: Schema<'TeamSummary'> }) {
 
 export function OperatorPortal({ organizations, scope }: OperatorPortalProps) {
   const { organization, team } = scope;
-  const isTablet = useIsTablet();
   const refreshPortal = usePortalRefresh();
-  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
   return (
     <Screen
       isTabRoot
@@ -56,29 +52,22 @@ export function OperatorPortal({ organizations, scope }: OperatorPortalProps) {
       actions={team && <ShareTeamButton team={team} />}
     >
       <ScreenScrollView key={(team ?? organization).id} onRefresh={refreshPortal}>
-        <View style={[styles.columns, isTablet && styles.tabletColumns]}>
-          <View style={columnStyle}>
+        <Columns>
+          <>
             {team ? (
               <SetupChecklist teamId={team.id} />
             ) : (
               <TeamsSection organization={organization} />
             )}
             <GamesSection organizationId={organization.id} teamId={team?.id} />
-          </View>
-          <View style={columnStyle}>
+          </>
+          <>
             {team && <TeamSection teamId={team.id} />}
             <EventsSection organizationId={organization.id} />
             <OrganizationSection organization={organization} />
-          </View>
-        </View>
+          </>
+        </Columns>
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { gap: spacing.xl },
-  tabletColumns: { flexDirection: 'row', gap: spacing.xxl },
-  column: { gap: spacing.xl },
-  tabletColumn: { flex: 1 },
-});

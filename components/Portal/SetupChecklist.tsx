@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
-import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { radius } from '@/constants/tokens';
+import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useManagedGames } from '@/hooks/Manage/useManagedGames';
 import { useTeamRecord } from '@/hooks/TeamEditor/useTeamRecord';
@@ -37,8 +37,24 @@ function useItemPaths({ id, organizationId }: Schema<'TeamRecord'>): Record<Chec
   };
 }
 
-function Checklist({ team }: { team: Schema<'TeamRecord'> }) {
+function ChecklistProgress({ completeCount }: { completeCount: number }) {
   const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading">
+          Team setup
+        </AppText>
+        <AppText color="textSecondary">{`${completeCount} of ${ITEMS.length} complete`}</AppText>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.progress, { width: `${(100 * completeCount) / ITEMS.length}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+function Checklist({ team }: { team: Schema<'TeamRecord'> }) {
   const itemPaths = useItemPaths(team);
   const [isExpanded, setIsExpanded] = useState(false);
   const completeCount = ITEMS.filter(({ key }) => team.checklist[key]).length;
@@ -56,32 +72,28 @@ function Checklist({ team }: { team: Schema<'TeamRecord'> }) {
     );
   }
   return (
-    <Section title="Team setup" subtitle={`${completeCount} of ${ITEMS.length} complete`}>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.progress, { width: `${(100 * completeCount) / ITEMS.length}%` }]} />
-      </View>
-      <ListGroup>
-        {ITEMS.map(({ key, title, description }) => {
-          const isComplete = team.checklist[key];
-          return (
-            <ListRow
-              key={key}
-              leading={
-                <Icon
-                  name={isComplete ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={28}
-                  color={isComplete ? 'green' : 'outline'}
-                />
-              }
-              title={title}
-              description={isComplete ? undefined : description}
-              accessibilityLabel={`${title}, ${isComplete ? 'complete' : 'to do'}`}
-              onPress={() => router.push(itemPaths[key])}
-            />
-          );
-        })}
-      </ListGroup>
-    </Section>
+    <ListGroup>
+      <ChecklistProgress completeCount={completeCount} />
+      {ITEMS.map(({ key, title, description }) => {
+        const isComplete = team.checklist[key];
+        return (
+          <ListRow
+            key={key}
+            leading={
+              <Icon
+                name={isComplete ? 'checkmark-circle' : 'ellipse-outline'}
+                size={28}
+                color={isComplete ? 'green' : 'outline'}
+              />
+            }
+            title={title}
+            description={isComplete ? undefined : description}
+            accessibilityLabel={`${title}, ${isComplete ? 'complete' : 'to do'}`}
+            onPress={() => router.push(itemPaths[key])}
+          />
+        );
+      })}
+    </ListGroup>
   );
 }
 
@@ -95,6 +107,13 @@ export function SetupChecklist({ teamId }: { teamId: string }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { height: 4, borderRadius: radius.full, backgroundColor: colors.card },
+  header: { gap: spacing.sm, padding: spacing.lg },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  track: { height: 4, borderRadius: radius.full, backgroundColor: colors.divider },
   progress: { height: 4, borderRadius: radius.full, backgroundColor: colors.green },
 }));

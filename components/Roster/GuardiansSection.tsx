@@ -30,7 +30,8 @@ export function GuardiansSection({ player }: { player: Schema<'PlayerRecord'> })
               description={displayName && email ? `Guardian · ${email}` : 'Guardian'}
               confirmation={{
                 title: `Remove ${name}?`,
-                message: 'They can no longer set this player’s privacy. The current setting stays.',
+                message:
+                  'They can no longer set this player’s privacy. The current setting stays, and the claim code changes.',
                 confirmLabel: 'Remove',
                 onConfirm: () => removal.mutateAsync(userId),
               }}

@@ -52,7 +52,7 @@ export function PlayQueueProvider({ children }: PropsWithChildren) {
   const state = useLoadedQueue(user?.id);
   const { queue } = state;
 
-  useBeforeSignOut(async () => queue?.syncGames());
+  useBeforeSignOut(async () => queue?.prepareSignOut());
 
   // `status` restarts the queue, so that it sends at once after a new sign-in.
   useEffect(() => {

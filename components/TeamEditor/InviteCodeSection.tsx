@@ -30,7 +30,8 @@ export function InviteCodeSection({ team }: { team: Schema<'TeamRecord'> }) {
             description="Can schedule this team"
             confirmation={{
               title: `Revoke ${organizationName}?`,
-              message: 'They will no longer be able to schedule this team.',
+              message:
+                'They will no longer be able to schedule this team or publish its full names, and the invite code changes.',
               confirmLabel: 'Revoke',
               onConfirm: () => revocation.mutateAsync(organizationId),
             }}

@@ -20,7 +20,7 @@ export function TeamActions({ team, form }: TeamActionsProps) {
   const { isDirty } = useFormState({ control: form.control });
   const nextSeason = useStartNextSeason(team.id);
   const deletion = useDeleteTeam(team.id, () => {
-    form.reset();
+    form.reset(undefined, { keepDirtyValues: false });
     showToast(`${team.name} is deleted`);
     returnToPortal();
   });

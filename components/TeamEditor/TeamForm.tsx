@@ -26,6 +26,9 @@ export function TeamForm({ organizationId, team, initialValues }: TeamFormProps)
     resolver: zodResolver(teamFormSchema),
     mode: 'onTouched',
     defaultValues: initialValues,
+    // The record may come from the stored cache, so a refetch updates the untouched fields.
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
   });
   const saveLabel = team ? 'Save' : 'Create team';
 

@@ -1,4 +1,13 @@
-import type { PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,41 +15,77 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createStyles } from '@/contexts/ThemeContext';
 
 type OverlayProps = PropsWithChildren<{ label: string; onDismiss: () => void }>;
+type LayersById = Record<string, OverlayProps>;
+type SetLayers = Dispatch<SetStateAction<LayersById>>;
 
-/**
- * A native modal with a scrim, whose content area ends above the keyboard. The native modal
- * confines screen reader focus and receives Android's back button.
- */
-export function Overlay({ label, onDismiss, children }: OverlayProps) {
+const NestedLayersContext = createContext<SetLayers | null>(null);
+
+function Layer({ onDismiss, isCovered, children }: OverlayProps & { isCovered: boolean }) {
   const styles = useStyles();
+  return (
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
+        <View onAccessibilityEscape={onDismiss} style={styles.content}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The native modal confines screen reader focus and receives Android's back button. */
+function ModalOverlay(props: OverlayProps) {
+  const styles = useStyles();
+  const [nestedLayers, setNestedLayers] = useState<LayersById>({});
+  const layers = Object.entries({ base: props, ...nestedLayers });
+  const topLayer = Object.values(nestedLayers).at(-1) ?? props;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      aria-label={topLayer.label}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
+      onRequestClose={topLayer.onDismiss}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.root}>
-          <View onAccessibilityEscape={onDismiss} style={styles.content}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView style={styles.fill}>
+        <NestedLayersContext value={setNestedLayers}>
+          {layers.map(([id, layer]) => (
+            <Layer key={id} {...layer} isCovered={layer !== topLayer} />
+          ))}
+        </NestedLayersContext>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
+/** Draws in the enclosing modal, because iOS does not reliably dismiss two modals at once. */
+function NestedOverlay({ layer, setLayers }: { layer: OverlayProps; setLayers: SetLayers }) {
+  const id = useId();
+  useLayoutEffect(() => {
+    setLayers((layers) => ({ ...layers, [id]: layer }));
+  }, [id, layer, setLayers]);
+  useLayoutEffect(() => {
+    return () => setLayers(({ [id]: _removedLayer, ...otherLayers }) => otherLayers);
+  }, [id, setLayers]);
+  return null;
+}
+
+/** A scrim over the whole screen, with a content area that ends above the keyboard. */
+export function Overlay(props: OverlayProps) {
+  const setLayers = use(NestedLayersContext);
+  if (setLayers) return <NestedOverlay layer={props} setLayers={setLayers} />;
+  return <ModalOverlay {...props} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  root: { flex: 1 },
+  fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 }));

@@ -55,6 +55,8 @@ function OpenSheet(props: SheetProps) {
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={canSwipeToClose}
           handleComponent={SheetHandle}
           backgroundComponent={null}

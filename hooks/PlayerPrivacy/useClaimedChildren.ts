@@ -11,14 +11,15 @@ import {
 } from '@/services/api/players';
 import type { Schema } from '@/types/api';
 
-/** One child: the newest roster entry that the guardian claimed, and all of the child's entries. */
+/** One child: their newest roster entry, which the API lists first, and all their entries. */
 export type ClaimedChild = Schema<'ClaimedPlayer'> & { entries: Schema<'ClaimedPlayer'>[] };
 
 function groupByChild(players: Schema<'ClaimedPlayer'>[]): ClaimedChild[] {
   const childrenByProfileId = new Map<string, ClaimedChild>();
   for (const player of players) {
-    const entries = childrenByProfileId.get(player.profileId)?.entries ?? [];
-    childrenByProfileId.set(player.profileId, { ...player, entries: [...entries, player] });
+    const child = childrenByProfileId.get(player.profileId);
+    if (child) child.entries.push(player);
+    else childrenByProfileId.set(player.profileId, { ...player, entries: [player] });
   }
   return [...childrenByProfileId.values()];
 }

@@ -9,7 +9,7 @@ import { ChipListField } from '@/components/ui/form/ChipListField';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { TextField } from '@/components/ui/form/TextField';
 import { useApiClient } from '@/contexts/ApiClientContext';
-import type { FakeRoutes } from '@/test/support/fakeApi';
+import type { FakeRoutes, RecordedRequest } from '@/test/support/fakeApi';
 import { renderWithProviders } from '@/test/support/render';
 
 const emailSchema = z.email('Enter an e-mail address.');
@@ -46,11 +46,16 @@ function ClubForm() {
 }
 
 async function renderFilledForm(response: FakeRoutes[string] = { status: 201, body: {} }) {
-  const view = await renderWithProviders(<ClubForm />, { routes: { 'POST /clubs': response } });
+  const view = await renderWithProviders(<ClubForm />, {
+    isSignedIn: true,
+    routes: { 'POST /clubs': response },
+  });
   await view.user.type(screen.getByLabelText('Name'), 'Hawks');
   return view;
 }
 
+const getSaveRequests = (requests: RecordedRequest[]) =>
+  requests.filter(({ route }) => route === 'POST /clubs');
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
 test('invalid input is shown at its field and not sent', async () => {
@@ -102,7 +107,7 @@ test('two taps in one frame send one request', async () => {
     fireEvent.press(saveButton);
   });
 
-  expect(requests).toHaveLength(1);
+  expect(getSaveRequests(requests)).toHaveLength(1);
 });
 
 test('saving is disabled while offline', async () => {
@@ -128,7 +133,9 @@ test('a list entry that was typed but not added is saved', async () => {
 
   await user.press(getSaveButton());
 
-  await waitFor(() => expect(requests[0]?.body).toMatchObject({ emails: ['coach@example.com'] }));
+  await waitFor(() =>
+    expect(getSaveRequests(requests)[0]?.body).toMatchObject({ emails: ['coach@example.com'] }),
+  );
 });
 
 test('a list refuses entries past its limit', async () => {
@@ -138,4 +145,25 @@ test('a list refuses entries past its limit', async () => {
   await user.press(screen.getByRole('button', { name: 'Add e-mail' }));
 
   expect(screen.getByText('You can add up to 2.')).toBeOnTheScreen();
+});
+
+test('an edit clears the message of the failed attempt', async () => {
+  const { user } = await renderWithProviders(<ClubForm />);
+  await user.press(getSaveButton());
+  await screen.findByText('Check the fields marked in red.');
+
+  await user.type(screen.getByLabelText('Name'), 'Hawks');
+
+  expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
+});
+
+test('an expired session signs in again and keeps the input', async () => {
+  const body = { errorCode: 'unauthorized', message: 'Sign in.' };
+  const { user } = await renderFilledForm({ status: 401, body });
+  await user.press(getSaveButton());
+
+  await user.press(await screen.findByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hawks');
 });

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { ManageScreen } from '@/components/Portal/ManageScreen';
+import type { FakeRoutes } from '@/test/support/fakeApi';
+import { FakeScoringServer } from '@/test/support/FakeScoringServer';
+import { renderWithProviders } from '@/test/support/render';
+
+import { buildOperatorRoutes, buildPage, buildTeam } from './records';
+
+function renderPortal(routes: FakeRoutes) {
+  return renderWithProviders(<ManageScreen />, { isSignedIn: true, routes });
+}
+
+test('a signed-out user is offered sign-in', async () => {
+  await renderWithProviders(<ManageScreen />);
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a user without a club or games is offered to create one', async () => {
+  await renderPortal({
+    'GET /manage/organizations': buildPage([]),
+    'GET /me/games': buildPage([]),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Create a club or school' })).toBeOnTheScreen();
+});
+
+test('a scorer reaches the console although the organizations fail to load', async () => {
+  const { user, getPathname } = await renderPortal({
+    ...new FakeScoringServer().routes,
+    'GET /manage/organizations': 'networkError',
+  });
+
+  await user.press(await screen.findByRole('button', { name: /^Score River City/ }));
+
+  expect(getPathname()).toBe('/score/game-1');
+});
+
+test('the checklist counts the items whose data exists', async () => {
+  const checklist = { logo: true, social: false, roster: true, game: false, scorer: false };
+  await renderPortal(buildOperatorRoutes([buildTeam({ checklist })]));
+
+  expect(await screen.findByText('2 of 5 complete')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Roster, complete' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Team logo', '/teams/hawks/edit'],
+  ['Social links', '/teams/hawks/edit'],
+  ['Roster', '/teams/hawks/roster'],
+  ['First game', '/games/new'],
+  ['Scorer assigned', '/games/new'],
+])('the checklist item %s opens %s', async (title, pathname) => {
+  const { user, getPathname } = await renderPortal(buildOperatorRoutes());
+
+  await user.press(await screen.findByRole('button', { name: `${title}, to do` }));
+
+  expect(getPathname()).toBe(pathname);
+});
+
+test('the switcher shows the chosen team', async () => {
+  const teams = [buildTeam(), buildTeam({ id: 'owls', name: 'Northside Owls', playerCount: 9 })];
+  const { user } = await renderPortal(buildOperatorRoutes(teams));
+
+  await user.press(await screen.findByRole('button', { name: /Switch team/ }));
+  await user.press(screen.getByRole('radio', { name: /Northside Owls/ }));
+
+  expect(await screen.findByText('9 players on the roster')).toBeOnTheScreen();
+});
