@@ -11,8 +11,18 @@ import { useFinalizeGame } from '@/hooks/Scoring/useScoringMutations';
 import { getFinalizeBlockers } from '@/services/playQueue/finalize';
 import type { LocalGame } from '@/services/playQueue/types';
 
-function describeScore({ game, teams }: LocalGame): string {
-  return `${game.awayTeam.name} ${teams.away.totals.points}\n${game.homeTeam.name} ${teams.home.totals.points}`;
+function describeConfirmation({ game, teams }: LocalGame) {
+  const awayPoints = teams.away.totals.points;
+  const homePoints = teams.home.totals.points;
+  return {
+    title: `Does the scoreboard show ${awayPoints}–${homePoints}?`,
+    message: [
+      `${game.awayTeam.name} ${awayPoints}`,
+      `${game.homeTeam.name} ${homePoints}`,
+      '',
+      'This locks the game, posts the final score and e-mails the coaches.',
+    ].join('\n'),
+  };
 }
 
 export function FinalizeBar() {
@@ -37,8 +47,7 @@ export function FinalizeBar() {
       {reviewedGame && (
         <ConfirmDialog
           isOpen
-          title="Does the scoreboard agree?"
-          message={`${describeScore(reviewedGame)}\n\nThis locks the game, posts the final score and e-mails the coaches.`}
+          {...describeConfirmation(reviewedGame)}
           confirmLabel="Yes, finalize"
           cancelLabel="Not yet"
           onConfirm={() => finalizeGame(reviewedGame.storedPlayCount, { onError: reviewGame })}

@@ -7,7 +7,14 @@ export function GameResult() {
   const game = useLocalGame((localGame) => localGame.game);
   const { home, away } = useLocalGame((localGame) => localGame.teams);
   const hasPlays = useLocalGame(({ activePlays }) => activePlays.length > 0);
+  const clock = useLocalGame((localGame) => localGame.clock);
+  const isAheadOfServer = useLocalGame(({ sync }) => sync.hasPendingActions);
   const localState = {
+    ...(isAheadOfServer && {
+      clock: { ...clock, deviceTs: new Date(clock.deviceTs).toISOString() },
+      currentPeriod: clock.period,
+      isPeriodBreak: false,
+    }),
     status: hasPlays ? ('live' as const) : game.status,
     homeScore: home.totals.points,
     awayScore: away.totals.points,

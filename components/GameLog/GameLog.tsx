@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,10 +12,20 @@ import { LogRowView } from './LogRowView';
 import { NewRowHighlight } from './NewRowHighlight';
 
 const DRAW_DISTANCE = 100;
-// A scorer who has scrolled back keeps their place; one at the top sees each new row.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 40 };
+// Anchoring would hold the previous top row in view and leave a new one above the edge.
+const SCROLL_ANCHORING = { disabled: true };
 
 function LogList({ rows, onRowPress }: { rows: LogRow[]; onRowPress: (row: LogRow) => void }) {
+  const listRef = useRef<FlashListRef<LogRow>>(null);
+  const deviceId = useLocalGame((game) => game.deviceId);
+  const newestEntry = rows.at(-1)?.entry;
+  // Another scorer's play must not interrupt a scorer who has scrolled back.
+  const newestOwnId = newestEntry?.deviceId === deviceId ? newestEntry.id : null;
+
+  useEffect(() => {
+    if (newestOwnId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestOwnId]);
+
   if (rows.length === 0) {
     return (
       <AppText color="textSecondary" align="center" style={styles.emptyText}>
@@ -27,6 +37,7 @@ function LogList({ rows, onRowPress }: { rows: LogRow[]; onRowPress: (row: LogRo
     <>
       <NewRowHighlight rowCount={rows.length} />
       <FlashList
+        ref={listRef}
         data={[...rows].reverse()}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -9,7 +9,7 @@ import { GameQueueContext, PlayQueueContext } from '@/contexts/PlayQueueContext'
 import { useSession } from '@/contexts/SessionContext';
 import type { ApiError } from '@/services/apiError';
 import type { GameQueue } from '@/services/playQueue/GameQueue';
-import { isRefusal } from '@/services/playQueue/outbox';
+import { isRefusal, isUnsent } from '@/services/playQueue/outbox';
 
 function UnavailableState({ error, onRetry }: { error: ApiError; onRetry: () => void }) {
   if (!isRefusal(error)) {
@@ -17,7 +17,11 @@ function UnavailableState({ error, onRetry }: { error: ApiError; onRetry: () => 
       <StateView
         icon="cloud-offline-outline"
         title="This game isn’t on this device yet"
-        message="Connect once to download its rosters. After that you can score it offline."
+        message={
+          error.kind === 'network'
+            ? 'Connect once to download its rosters. After that you can score it offline.'
+            : error.message
+        }
         action={{ label: 'Try again', onPress: onRetry }}
       />
     );
@@ -54,7 +58,7 @@ function WatchedGame({ gameQueue, children }: PropsWithChildren<{ gameQueue: Gam
   const isAvailable = useStore(
     state,
     ({ record, syncError }) =>
-      record.game !== null && (!isRefusal(syncError) || record.outbox.length > 0),
+      record.game !== null && (!isRefusal(syncError) || record.outbox.some(isUnsent)),
   );
   const error = useStore(state, ({ syncError }) => (isAvailable ? null : syncError));
 

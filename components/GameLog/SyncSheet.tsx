@@ -1,3 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { SignInButton } from '@/components/SignIn/SignInButton';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +18,7 @@ function SyncSummary() {
   const sync = useLocalGame((game) => game.sync);
   const syncError = useLocalGame((game) => game.syncError);
   const { icon, color, label, explanation } = describeSync(sync);
+  const retry = useMutation({ mutationFn: () => gameQueue.sync.run() });
   const isSignInRequired = sync.state === 'signInRequired';
   return (
     <>
@@ -30,7 +33,12 @@ function SyncSummary() {
       {syncError && !isSignInRequired && (
         <>
           {syncError.kind !== 'network' && <Notice tone="warning" message={syncError.message} />}
-          <Button variant="outline" label="Try again now" onPress={() => gameQueue.sync.run()} />
+          <Button
+            variant="outline"
+            label="Try again now"
+            isBusy={retry.isPending}
+            onPress={retry.mutate}
+          />
         </>
       )}
     </>

@@ -17,6 +17,11 @@ export function useAssignedGames() {
     queryFn: queue && status === 'signedIn' ? () => queue.refreshAssignedGames() : skipToken,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  const storedGames = data ? [] : (queue?.getStoredGames() ?? []);
-  return { data: storedGames.length > 0 ? storedGames : data, error, fetchStatus, refetch };
+  const assignedGames = data ?? queue?.getStoredGames() ?? [];
+  // A game stays listed while it has unsent plays, so that the scorer can reach their review.
+  const unlistedGames = (queue?.getUnsentGames() ?? []).filter(
+    (game) => !assignedGames.some(({ id }) => id === game.id),
+  );
+  const games = [...unlistedGames, ...assignedGames];
+  return { data: games.length > 0 ? games : data, error, fetchStatus, refetch };
 }

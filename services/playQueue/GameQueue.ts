@@ -3,7 +3,7 @@ import { createGameActions, type GameActions } from './gameActions';
 import { GameStore } from './GameStore';
 import { GameSync } from './GameSync';
 import { createLocalGameSelector } from './localGame';
-import { countEntries, isUnsent, replaceActions } from './outbox';
+import { countEntries, isRefused, isUnsent, replaceActions } from './outbox';
 import { EMPTY_RECORD, getUserPrefix } from './storageFormat';
 import type { GameQueueState, GameRecord, LocalGame, QueueContext, QueuedAction } from './types';
 
@@ -55,8 +55,9 @@ export class GameQueue {
 
   /** Frees the storage of everything that the server can supply again, unless it is in use. */
   async pruneRecord(): Promise<void> {
-    if (this.sync.isWatched() || this.hasWorkToSend() || this.countUnsentEntries() > 0) return;
-    await this.store.updateRecord({ ...EMPTY_RECORD, outbox: this.store.getRecord().outbox });
+    const { outbox } = this.store.getRecord();
+    if (this.sync.isWatched() || outbox.some(isUnsent)) return;
+    await this.store.updateRecord({ ...EMPTY_RECORD, outbox: outbox.filter(isRefused) });
   }
 
   private updateActions(actions: QueuedAction[], changes: Partial<QueuedAction>): Promise<void> {

@@ -111,6 +111,8 @@ export class GameSync {
         deviceId: this.isWatched() ? deviceId : undefined,
       }),
     );
+    // The log was pruned during the request, so the response no longer continues it.
+    if (this.store.getRecord().log !== log) return this.fetchLog();
     const newPlays = response.plays.slice(overlap.length);
     if (overlap.some((play) => play.id !== response.plays[0]?.id)) return this.reloadLog();
 

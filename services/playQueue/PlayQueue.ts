@@ -72,13 +72,24 @@ export class PlayQueue {
     return [...this.games.values()].reduce((sum, game) => sum + game.countUnsentEntries(), 0);
   }
 
-  /** Returns the assigned games that the console can open offline, and any with unsent plays. */
+  /** Returns the assigned games that the console can open offline. */
   getStoredGames(): Schema<'ScorerGame'>[] {
-    const unsentIds = [...this.games.keys()].filter(
-      (id) => this.getGame(id).countUnsentEntries() > 0,
+    return this.device.assignedGameIds.flatMap(
+      (id) => this.getGame(id).store.getRecord().game ?? [],
     );
-    const gameIds = new Set([...unsentIds, ...this.device.assignedGameIds]);
-    return [...gameIds].flatMap((id) => this.getGame(id).store.getRecord().game ?? []);
+  }
+
+  /** Returns the games with unsent plays, whether or not the user is still assigned to them. */
+  getUnsentGames(): Schema<'ScorerGame'>[] {
+    return [...this.games.values()]
+      .filter((game) => game.countUnsentEntries() > 0)
+      .flatMap((game) => game.store.getRecord().game ?? []);
+  }
+
+  /** Sends what it can, then removes rosters and logs except where plays are still unsent. */
+  async prepareSignOut(): Promise<void> {
+    await this.syncGames();
+    await Promise.all([...this.games.values()].map((game) => game.pruneRecord()));
   }
 
   /** Fetches the assigned games, and prunes and prefetches stored ones in the background. */

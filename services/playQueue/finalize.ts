@@ -48,9 +48,10 @@ async function syncFully(gameQueue: GameQueue): Promise<LocalGame> {
 export async function endGame(gameQueue: GameQueue, reviewedPlayCount: number): Promise<number> {
   const { game, activePlays, storedPlayCount } = await syncFully(gameQueue);
   const canEnd = game.status === 'live' && storedPlayCount === reviewedPlayCount;
-  if (!canEnd || getLastPeriod(activePlays).isEnded) return reviewedPlayCount;
+  const { period, isEnded } = getLastPeriod(activePlays);
+  if (!canEnd || isEnded) return reviewedPlayCount;
 
-  gameQueue.actions.endPeriod({ startsNextPeriod: false });
+  gameQueue.actions.endPeriod({ startsNextPeriod: false, period });
   await syncFully(gameQueue);
   return reviewedPlayCount + 1;
 }

@@ -85,14 +85,15 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
     /** An omitted field keeps its current value. */
     setClock: (clock: ClockChange) => recorder.record({ clock }),
 
-    endPeriod({ startsNextPeriod }: { startsNextPeriod: boolean }): void {
+    /** `period` defaults to the clock's. */
+    endPeriod(options: { startsNextPeriod: boolean; period?: number }): void {
       const { clock, draft } = recorder.getState();
-      const { period } = clock;
+      const { startsNextPeriod, period = clock.period } = options;
       const nextPeriod = startsNextPeriod ? period + 1 : null;
       const clocks = { clockSec: recorder.getClockSeconds(), nextPeriod };
       recorder.updateDraft({ periodEndClocks: { ...draft.periodEndClocks, [period]: clocks } });
       recorder.record({
-        plays: [{ type: 'period_end', clockSec: 0 }],
+        plays: [{ type: 'period_end', period, clockSec: 0 }],
         clock: getPeriodEndClock(recorder, period, true),
       });
     },

@@ -12,7 +12,7 @@ import {
   getLocalTracking,
   UNSET_CLOCK_TS,
 } from './localState';
-import { buildLogRows } from './logRows';
+import { buildLogRows, reuseRows } from './logRows';
 import { isRefused } from './outbox';
 import { getSyncStatus, isDurable } from './syncStatus';
 import type { GameQueueState, LocalGame, LoggedPlay, QueuedAction } from './types';
@@ -84,26 +84,29 @@ function deriveFromLog({ game, log, actions }: DerivationInput, deviceId: string
  * The log is derived again only when it changed, and every unchanged part keeps its reference.
  */
 export function createLocalGameSelector(deviceId: string) {
-  let derivation: { input: DerivationInput; output: ReturnType<typeof deriveFromLog> } | undefined;
-  let localGame: LocalGame | null = null;
+  let previous: { input: DerivationInput; localGame: LocalGame } | undefined;
+
+  function deriveChanges(input: DerivationInput) {
+    if (previous && isSameInput(previous.input, input)) return previous.localGame;
+    const derived = deriveFromLog(input, deviceId);
+    return { ...derived, logRows: reuseRows(previous?.localGame.logRows ?? [], derived.logRows) };
+  }
 
   return function selectLocalGame(state: GameQueueState): LocalGame | null {
     const { game, log, outbox, draft } = state.record;
     if (!game) return null;
 
     const input = { game, log, actions: outbox.filter((action) => isDurable(action, state)) };
-    if (!derivation || !isSameInput(derivation.input, input)) {
-      const output = replaceEqualDeep(derivation?.output, deriveFromLog(input, deviceId));
-      derivation = { input, output };
-    }
-    localGame = replaceEqualDeep(localGame, {
-      ...derivation.output,
+    // replaceEqualDeep stops at equal references, so it skips the rows that were reused.
+    const localGame = replaceEqualDeep(previous?.localGame, {
+      ...deriveChanges(input),
       starterIds: draft?.starterIds ?? [],
       sync: getSyncStatus(state),
       syncError: state.syncError,
       deviceId,
       devices: state.devices,
     });
+    previous = { input, localGame };
     return localGame;
   };
 }

@@ -30,6 +30,25 @@ function getKind(entry: LoggedPlay, target: LoggedPlay | undefined): LogRow['kin
   return entry.replacesPlayId === null ? 'play' : 'correction';
 }
 
+function isSameRow(left: LogRow, right: LogRow): boolean {
+  return (
+    left.entry === right.entry &&
+    left.subject === right.subject &&
+    left.isVoided === right.isVoided &&
+    left.syncState === right.syncState &&
+    left.score?.home === right.score?.home &&
+    left.score?.away === right.score?.away
+  );
+}
+
+/** Reuses the rows that are plainly unchanged, which is cheaper than comparing them deeply. */
+export function reuseRows(previousRows: LogRow[], rows: LogRow[]): LogRow[] {
+  return rows.map((row, index) => {
+    const previousRow = previousRows[index];
+    return previousRow && isSameRow(previousRow, row) ? previousRow : row;
+  });
+}
+
 /** Lists the entries of `log` in game order, with the refused ones of `actions` among them. */
 export function buildLogRows(
   log: ResolvedLog<LoggedPlay>,

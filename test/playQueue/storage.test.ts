@@ -167,6 +167,42 @@ describe('pruning', () => {
     expect(getGameKeys(device)).toEqual([]);
   });
 
+  test('removes a synced game’s rosters at sign-out', async () => {
+    const device = await TestDevice.openConsole();
+    await device.restart();
+
+    await device.queue.prepareSignOut();
+
+    expect(getGameKeys(device)).toEqual([]);
+  });
+
+  test('keeps a game with unsent plays at sign-out', async () => {
+    const device = await openOfflineConsole();
+    await device.record(buildDraft('foul'));
+    await device.restart();
+
+    await device.queue.prepareSignOut();
+    await device.restart();
+
+    expect(device.game.sync.pendingCount).toBe(1);
+  });
+
+  test('during a fetch leaves no gap in the log', async () => {
+    const device = await TestDevice.openConsole();
+    await device.record(buildDraft('foul'), buildDraft('stl'));
+    await device.restart();
+    const { intercept } = device;
+    device.intercept = async (deliver) => {
+      device.intercept = intercept;
+      await device.gameQueue.pruneRecord();
+      return deliver();
+    };
+
+    await device.gameQueue.sync.run();
+
+    expect(device.game.logRows).toHaveLength(2);
+  });
+
   test('keeps a final game whose plays need review, however old', async () => {
     const device = await TestDevice.openConsole();
     device.server.game.status = 'final';

@@ -8,6 +8,8 @@ import {
   disconnectApi,
   getButton,
   getLogRows,
+  LENA,
+  MAYA,
   reconnectApi,
   recordStat,
 } from '@/test/e2e/sync/support';
@@ -71,19 +73,19 @@ defineScreens([
   defineCorrectionScreen('correction-insert', 'Insert a missed play after this'),
   defineConsoleScreen('sync-offline', async ({ page }) => {
     await disconnectApi(page);
-    await recordStat(page, 'Steal', '#12 Maya');
+    await recordStat(page, 'Steal', MAYA);
     await getButton(page, /^Sync: Offline/).click();
   }),
   defineConsoleScreen('sync-sign-in', async ({ page }) => {
     const json = { errorCode: 'session_expired', message: 'Sign in again.' };
     await page.route('**/plays', (route) => route.fulfill({ status: 401, json }));
-    await recordStat(page, 'Steal', '#12 Maya');
+    await recordStat(page, 'Steal', MAYA);
     await getButton(page, /^Sync: Sign in/).waitFor();
   }),
   defineConsoleScreen('final-needs-review', async ({ page, user }) => {
     await disconnectApi(page);
-    await recordStat(page, 'Steal', '#12 Maya');
-    await recordStat(page, 'Foul', '#5 Lena');
+    await recordStat(page, 'Steal', MAYA);
+    await recordStat(page, 'Foul', LENA);
     await finalizeGame(user, getGameId(page));
     await reconnectApi(page);
     await page.getByRole('heading', { name: 'Needs review' }).waitFor({ timeout: 30_000 });

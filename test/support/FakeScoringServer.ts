@@ -7,7 +7,7 @@ import { buildScorerGame } from './scorerGame';
 type NewPlay = Schema<'NewPlay'>;
 type Result = Omit<Schema<'UploadResult'>, 'id'>;
 
-export const OTHER_DEVICE_ID = 'other-device';
+const OTHER_DEVICE_ID = 'other-device';
 
 function buildRejection(errorCode: string, message: string): Result {
   return { status: 'rejected', errorCode, message };

@@ -2,7 +2,7 @@ import { getElapsedSeconds } from './clock';
 import { getShotPoints } from './playTypes';
 import type { GameRules, Play } from './types';
 
-export type CourtTotals = { secondsPlayed: number; plusMinus: number };
+type CourtTotals = { secondsPlayed: number; plusMinus: number };
 
 export type Rotation = {
   onCourtPlayerIds: string[];

@@ -50,9 +50,7 @@ export function ActorPicker({ type, current, onSelect }: ActorPickerProps) {
               title={title}
               caption={caption}
               teamColor={team.color}
-              tone={
-                current?.teamId === team.id && current.playerId === playerId ? 'inverse' : 'team'
-              }
+              tone={current?.teamId === team.id && current.playerId === playerId ? 'muted' : 'team'}
               accessibilityLabel={`${label}, ${team.name}`}
               onPress={() => onSelect({ teamId: team.id, playerId })}
             />

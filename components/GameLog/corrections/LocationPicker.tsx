@@ -7,7 +7,7 @@ import { findPlayTeam } from '@/utils/scoring/describePlay';
 import { getShotPoints } from '@/utils/scoring/playTypes';
 import type { Play } from '@/utils/scoring/types';
 
-const VISIBLE_DEPTH_FEET = 36;
+const VISIBLE_DEPTH_FEET = 34;
 
 type LocationPickerProps = { play: Play; onSelect: (location: CourtLocation) => void };
 

@@ -6,12 +6,14 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { useOtherDevices, type OtherDevice } from '@/hooks/Scoring/useOtherDevices';
 import { useTakeOver } from '@/hooks/Scoring/useScoringMutations';
 
 /** The game's other devices, each with its last sync and a way to take over from it. */
 export function ScorerList() {
   const devices = useOtherDevices();
+  const isConnected = useLocalGame((game) => game.syncError === null);
   const { mutateAsync: takeOver } = useTakeOver();
   const [selectedDevice, setSelectedDevice] = useState<OtherDevice | null>(null);
   if (devices.length === 0) return null;
@@ -24,23 +26,23 @@ export function ScorerList() {
         variant="outline"
         size="compact"
         label="Take over"
+        disabled={!isConnected}
         accessibilityLabel={`Take over from ${device.name}`}
         onPress={() => setSelectedDevice(device)}
       />
     );
 
   return (
-    <Section
-      title="Other scorers"
-      subtitle="Their plays merge with yours. Take over only if a device has died."
-    >
+    <Section title="Other scorers" subtitle="Take over only if their device has died.">
       <ListGroup>
         {devices.map((device) => (
           <ListRow
             key={device.deviceId}
             icon="tablet-landscape-outline"
             title={device.name}
-            description={`Last synced ${device.lastSyncText}`}
+            description={
+              isConnected ? `Last synced ${device.lastSyncText}` : 'Connect to see their last sync'
+            }
             trailing={renderAction(device)}
           />
         ))}

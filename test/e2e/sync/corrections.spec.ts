@@ -11,6 +11,8 @@ import {
   fetchStoredTypes,
   getButton,
   getLogRows,
+  LENA,
+  MAYA,
   openConsole,
   recordStat,
   recordTwo,
@@ -28,7 +30,7 @@ async function fetchPoints(user: ApiUser, gameId: string) {
 async function openShot(page: Page, operator: ApiUser) {
   const { game } = await createStartedGame(operator);
   await openConsole(page, operator, game.id);
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await getLogRows(page, 'makes a two').click();
   return game;
 }
@@ -39,7 +41,7 @@ test('acceptance check 4: Undo twice voids a foul and restores it, in three entr
 }) => {
   const { game } = await createStartedGame(operator);
   await openConsole(page, operator, game.id);
-  await recordStat(page, 'Foul', '#12 Maya');
+  await recordStat(page, 'Foul', MAYA);
   const foulText = getLogRows(page, 'foul').getByText('#12 Maya R. foul', { exact: true });
 
   await getButton(page, 'Undo: Foul #12').click();
@@ -50,6 +52,18 @@ test('acceptance check 4: Undo twice voids a foul and restores it, in three entr
   await expect(getLogRows(page, '#12 Maya R. foul')).toHaveCount(3);
   await expect.poll(() => fetchStoredTypes(operator, game.id)).toEqual(['foul', 'void', 'void']);
   expect((await fetchBoxScore(operator, game.id)).home.totals.fouls).toBe(1);
+});
+
+test('each new play is in view at the top of the log', async ({ page, operator }) => {
+  const { game } = await createStartedGame(operator);
+  await openConsole(page, operator, game.id);
+  await getLogRows(page, 'comes in').last().scrollIntoViewIfNeeded();
+
+  for (const stat of ['Block', 'Deflection']) {
+    await recordStat(page, stat, MAYA);
+
+    await expect(getLogRows(page, stat)).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 test('a shot is moved to a player on the bench', async ({ page, operator }) => {
@@ -84,8 +98,8 @@ test('a shot moved behind the arc becomes a three', async ({ page, operator }) =
 test('a missed assist is inserted behind its shot', async ({ page, operator }) => {
   const { game } = await createStartedGame(operator);
   await openConsole(page, operator, game.id);
-  await recordTwo(page, '#12 Maya');
-  await recordStat(page, 'Foul', '#5 Lena');
+  await recordTwo(page, MAYA);
+  await recordStat(page, 'Foul', LENA);
 
   await getLogRows(page, 'makes a two').click();
   await getButton(page, 'Insert a missed play after this').click();

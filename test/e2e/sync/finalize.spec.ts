@@ -13,6 +13,7 @@ import {
   fetchBoxScore,
   fetchStoredTypes,
   getButton,
+  MAYA,
   openConsole,
   recordTwo,
 } from './support';
@@ -26,7 +27,7 @@ test('finalizing ends the period, locks the game and mails the coach', async ({
   const coachEmail = `coach.${operator.email}`;
   const { game } = await createStartedGame(operator, { home: { coachEmails: [coachEmail] } });
   await openConsole(page, operator, game.id);
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await getButton(page, 'Exit').click();
   await getButton(page, 'Finish game').click();
   await expect(page.getByText(coachEmail)).toBeVisible();

@@ -13,6 +13,7 @@ import {
   expectSyncState,
   fetchStoredTypes,
   getButton,
+  MAYA,
   openConsole,
   reconnectApi,
   recordStat,
@@ -31,8 +32,8 @@ test('acceptance check 3: ten plays logged offline reach the server once each, i
   await context.setOffline(true);
 
   for (const stat of ['Steal', 'Block', 'Assist', 'Turnover', 'Deflection']) {
-    await recordStat(page, stat, '#7 Jordan');
-    await recordTwo(page, '#12 Maya');
+    await recordStat(page, stat, MAYA);
+    await recordTwo(page, MAYA);
   }
   await expectScore(page, 'Northside Hawks', 10);
   await expectSyncState(page, 'Offline · 10 saved');
@@ -60,7 +61,7 @@ test('an assigned game opens from a cold start without a connection', async ({
   await disconnectApi(page);
 
   await page.goto(`/score/${game.id}`);
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
 
   await expectScore(page, 'Northside Hawks', 2);
   await expectSyncState(page, 'Offline · 1 saved');
@@ -73,7 +74,7 @@ test('plays of a killed app are sent from any screen after it restarts', async (
   const { game } = await createStartedGame(operator);
   await openConsole(page, operator, game.id);
   await disconnectApi(page);
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await expectSyncState(page, 'Offline · 1 saved');
   await page.goto('about:blank');
   await reconnectApi(page);
@@ -90,7 +91,7 @@ test('a Wi-Fi login page is not taken for an acknowledgement', async ({ page, op
     route.fulfill({ contentType: 'text/html', body: '<h1>Accept the terms</h1>' }),
   );
 
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await expectSyncState(page, 'Offline · 1 saved');
   await reconnectApi(page);
 
@@ -111,7 +112,7 @@ test('scoring goes on with an expired session, and signing in sends the plays', 
   );
   await page.reload();
   await expectSyncState(page, 'Sign in');
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await expectSyncState(page, 'Sign in · 1 saved');
 
   await getButton(page, 'Sync: Sign in · 1 saved').click();
@@ -132,7 +133,7 @@ test('a play that missed the final needs review, and is resent after a reopen', 
   const { game } = await createStartedGame(operator);
   await openConsole(page, operator, game.id);
   await context.setOffline(true);
-  await recordTwo(page, '#12 Maya');
+  await recordTwo(page, MAYA);
   await finalizeGame(operator, game.id);
 
   await context.setOffline(false);

@@ -4,10 +4,14 @@ import { getData, type ApiUser } from '@/dev/api/client';
 import { fetchGameLog, sendPlays } from '@/dev/api/plays';
 import { buildStarterPlays, createGameScenario, type ScenarioOptions } from '@/dev/api/scenario';
 
+import { ConsolePage, type ConsolePlayer } from '../support/ConsolePage';
 import { getTestStack } from '../support/testStack';
 import { signIn } from '../support/users';
 
-export const STARTER_PLAY_COUNT = 10;
+const STARTER_PLAY_COUNT = 10;
+
+export const MAYA: ConsolePlayer = { jersey: '12', teamName: 'Northside Hawks' };
+export const LENA: ConsolePlayer = { jersey: '5', teamName: 'River City Storm' };
 
 /** Creates a live game whose log holds only the starters. */
 export async function createStartedGame(operator: ApiUser, options?: ScenarioOptions) {
@@ -38,16 +42,12 @@ export async function expectScore(page: Page, teamName: string, points: number):
   await expect(page.getByRole('group', { name: `${teamName}: ${points},` })).toBeVisible();
 }
 
-/** `player` starts a player button's label, such as "#12 Maya". */
-export async function recordStat(page: Page, stat: string, player: string): Promise<void> {
-  await getButton(page, stat).click();
-  await getButton(page, new RegExp(`^${player}`)).click();
+export function recordStat(page: Page, stat: string, player: ConsolePlayer): Promise<void> {
+  return new ConsolePage(page).recordStat(stat, player);
 }
 
-/** Records a made two from the middle of the court, on a tablet. */
-export async function recordTwo(page: Page, player: string): Promise<void> {
-  await getButton(page, /^Court:/).click();
-  await getButton(page, new RegExp(`^Made: ${player}`)).click();
+export function recordTwo(page: Page, player: ConsolePlayer): Promise<void> {
+  return new ConsolePage(page).recordShot(player, { value: 2, isMade: true });
 }
 
 /** Cuts off the API and leaves the app's own files, which a phone has installed, reachable. */

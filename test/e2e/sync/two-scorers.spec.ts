@@ -12,6 +12,8 @@ import {
   fetchStoredTypes,
   getButton,
   getLogRows,
+  LENA,
+  MAYA,
   openConsole,
   recordTwo,
 } from './support';
@@ -36,8 +38,8 @@ test('two scorers see each other’s plays, each with its scorer', async ({
   const scorerPage = await openDevice(TABLET);
   const { scorer } = await openBothConsoles(page, scorerPage, operator);
 
-  await recordTwo(page, '#12 Maya');
-  await recordTwo(scorerPage, '#5 Lena');
+  await recordTwo(page, MAYA);
+  await recordTwo(scorerPage, LENA);
 
   await expect(getLogRows(page, 'Lena F. makes a two')).toContainText(`Scored by ${scorer.login}`);
   await expectScore(scorerPage, 'Northside Hawks', 2);
@@ -51,14 +53,14 @@ test('a play re-entered after a take-over is not counted twice', async ({
   const scorerPage = await openDevice(TABLET);
   const { game, scorer } = await openBothConsoles(page, scorerPage, operator);
   await scorerPage.context().setOffline(true);
-  await recordTwo(scorerPage, '#5 Lena');
+  await recordTwo(scorerPage, LENA);
 
   await getButton(page, 'Sync: All plays sent').click();
   await getButton(page, `Take over from ${scorer.login}`).click();
   await getButton(page, 'Take over').click();
   await expect(page.getByText('Taken over')).toBeVisible();
   await getButton(page, 'Close').click();
-  await recordTwo(page, '#5 Lena');
+  await recordTwo(page, LENA);
   await scorerPage.context().setOffline(false);
 
   await expectSyncState(scorerPage, 'Needs review · 1');
