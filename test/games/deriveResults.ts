@@ -15,7 +15,10 @@ function indexByPlayerKey(team: RecordedTeamIds, getLine: (id: string) => StatLi
   return Object.fromEntries([...team.playerIds].map(([key, id]) => [key, getLine(id)]));
 }
 
-function readApiResults(document: Schemas['GameDocument'], teams: Teams): Results {
+function readApiResults(
+  document: Pick<Schemas['GameDocument'], Side | `${Side}Score`>,
+  teams: Teams,
+): Results {
   const readSide = (side: Side) => ({
     ...document[side],
     score: document[`${side}Score`],
