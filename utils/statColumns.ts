@@ -30,9 +30,9 @@ export type StatColumn<Stats> = {
 /** One statistic, as a column of one game's line and as a column of per-game averages. */
 type Statistic = { line: StatColumn<StatLine>; average: StatColumn<StatSummary> };
 
-const COUNT_WIDTH = 40;
-const SHOOTING_WIDTH = 50;
-const AVERAGE_WIDTH = 46;
+const COUNT_WIDTH = 36;
+const SHOOTING_WIDTH = 46;
+const AVERAGE_WIDTH = 44;
 
 function defineCount(label: string, key: CountKey, noun: string): Statistic {
   const column = { label, isEmphasized: key === 'points' };
@@ -105,13 +105,15 @@ const PLUS_MINUS: Statistic = {
   },
 };
 
-const STATISTICS = [
-  defineCount('PTS', 'points', 'point'),
+const POINTS = defineCount('PTS', 'points', 'point');
+const SHOOTING = [
   defineShooting('FG', getFieldGoals, 'field goal'),
   defineShooting('3P', getThreePointers, 'three'),
   defineShooting('FT', getFreeThrows, 'free throw'),
-  defineCount('REB', 'rebounds', 'rebound'),
-  defineCount('AST', 'assists', 'assist'),
+];
+const REBOUNDS = defineCount('REB', 'rebounds', 'rebound');
+const ASSISTS = defineCount('AST', 'assists', 'assist');
+const OTHER_STATISTICS = [
   defineCount('STL', 'steals', 'steal'),
   defineCount('BLK', 'blocks', 'block'),
   defineCount('TO', 'turnovers', 'turnover'),
@@ -122,6 +124,10 @@ const STATISTICS = [
   defineCount('DEFL', 'deflections', 'deflection'),
 ];
 
+const GAME_ORDER = [POINTS, ...SHOOTING, REBOUNDS, ASSISTS, ...OTHER_STATISTICS];
+/** A season leads with the three headline numbers, which then fit a phone without scrolling. */
+const SEASON_ORDER = [POINTS, REBOUNDS, ASSISTS, ...SHOOTING, ...OTHER_STATISTICS];
+
 const GAMES_PLAYED: StatColumn<StatSummary> = {
   label: 'GP',
   width: COUNT_WIDTH,
@@ -130,17 +136,17 @@ const GAMES_PLAYED: StatColumn<StatSummary> = {
 };
 
 /** A season's numbers have more digits than a game's. */
-const TOTAL_WIDTH_RATIO = 1.25;
+const TOTAL_WIDTH_RATIO = 1.3;
 
-export const BOX_SCORE_COLUMNS = STATISTICS.map(({ line }) => line);
+export const BOX_SCORE_COLUMNS = GAME_ORDER.map(({ line }) => line);
 
 export type SummaryMode = 'averages' | 'totals';
 
 export const SUMMARY_COLUMNS: Record<SummaryMode, StatColumn<StatSummary>[]> = {
-  averages: [GAMES_PLAYED, ...STATISTICS.map(({ average }) => average)],
+  averages: [GAMES_PLAYED, ...SEASON_ORDER.map(({ average }) => average)],
   totals: [
     GAMES_PLAYED,
-    ...BOX_SCORE_COLUMNS.map((column) => ({
+    ...SEASON_ORDER.map(({ line: column }) => ({
       ...column,
       width: column.width * TOTAL_WIDTH_RATIO,
       format: ({ totals }: StatSummary) => column.format(totals),

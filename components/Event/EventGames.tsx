@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarChip } from '@/components/Browse/CalendarChip';
-import { ChipRow } from '@/components/Browse/ChipRow';
+import { CalendarButton } from '@/components/Browse/CalendarButton';
+import { ActionRow } from '@/components/Browse/ActionRow';
 import { GameSectionList } from '@/components/Browse/GameSectionList';
 import { FollowButton } from '@/components/Following/FollowButton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -24,7 +24,7 @@ type EventGamesProps = {
 };
 
 /** Below this many courts, scrolling is quicker than filtering. */
-const MIN_FILTERED_COURT_COUNT = 3;
+const MIN_FILTERED_COURT_COUNT = 4;
 
 function getCaption({ status, startAt, timeZone, homeTeam, awayTeam }: Schema<'GameSummary'>) {
   // A scheduled game's card already shows its time.
@@ -47,14 +47,14 @@ export function EventGames({ event, query, selectedDay, onDayChange }: EventGame
 
   const header = (
     <View style={styles.header}>
-      <ChipRow>
+      <ActionRow>
         <FollowButton
           target={{ type: 'event', id: event.id }}
           variant="labelled"
           label="Follow all"
         />
-        <CalendarChip path={`/events/${event.slug}/calendar.ics`} />
-      </ChipRow>
+        <CalendarButton path={`/events/${event.slug}/calendar.ics`} />
+      </ActionRow>
       <DaySelector
         days={event.days}
         day={(isLoadingDay && selectedDay) || event.day}

@@ -17,6 +17,7 @@ import { getMatchupName } from '@/utils/gameStatus';
 import { getTeamInitials } from '@/utils/teamInitials';
 
 import { BoxTab } from './box/BoxTab';
+import { EventTitle } from './EventTitle';
 import { GameSkeleton } from './GameSkeleton';
 import { GameWithoutPlays } from './GameWithoutPlays';
 import { LastUpdated } from './LastUpdated';
@@ -61,8 +62,8 @@ function GameContent({ game }: { game: Game }) {
 function buildHeaderProps(game: Game): ScreenHeaderProps {
   const { awayTeam, homeTeam } = game;
   return {
-    title:
-      game.event?.name ?? `${getTeamInitials(awayTeam.name)} @ ${getTeamInitials(homeTeam.name)}`,
+    title: `${getTeamInitials(awayTeam.name)} @ ${getTeamInitials(homeTeam.name)}`,
+    titleContent: game.event && <EventTitle event={game.event} />,
     headerBackground: <MatchupBackground awayColor={awayTeam.color} homeColor={homeTeam.color} />,
     actions: (
       <>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { LivePill } from '@/components/ui/LivePill';
-import { spacing } from '@/constants/tokens';
+import { fonts, spacing } from '@/constants/tokens';
 import { useGameStatusText } from '@/hooks/Game/useGameStatusText';
 import { getServerTime } from '@/store/serverTimeStore';
 import type { Schema } from '@/types/api';
@@ -43,6 +43,7 @@ export function ScoreHeader({ game }: ScoreHeaderProps) {
             getNowMs={getServerTime}
             variant="label"
             color="red"
+            style={styles.clock}
           />
         )}
         {detail && (
@@ -68,8 +69,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
+  clock: { fontFamily: fonts.bold },
   status: {
     minWidth: 58,
     minHeight: 48,

@@ -47,6 +47,7 @@ export function ScoreHeaderSide({ game, side, situation }: ScoreHeaderSideProps)
   const isTablet = useIsTablet();
   const team = getTeam(game, side);
   const color = getLosingSide(game) === side ? 'textMuted' : 'text';
+  const hasThreeDigits = Math.max(game.homeScore, game.awayScore) >= 100;
   const direction = side === 'home' && styles.mirrored;
   return (
     <View style={[styles.side, direction]}>
@@ -57,7 +58,7 @@ export function ScoreHeaderSide({ game, side, situation }: ScoreHeaderSideProps)
         onPress={() => router.push(`/t/${team.id}`)}
         style={isTablet ? [styles.tabletTeam, direction] : styles.team}
       >
-        <TeamBadge team={team} size={isTablet ? 60 : 48} />
+        <TeamBadge team={team} size={isTablet || game.status === 'scheduled' ? 60 : 48} />
         <AppText
           variant={isTablet ? 'heading' : 'captionMedium'}
           color={color}
@@ -75,6 +76,7 @@ export function ScoreHeaderSide({ game, side, situation }: ScoreHeaderSideProps)
             score={getScore(game, side)}
             variant={isTablet ? 'scoreLarge' : 'score'}
             color={color}
+            style={!isTablet && !hasThreeDigits && styles.twoDigitScore}
           />
           {situation && <Situation {...situation} />}
         </View>
@@ -90,6 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
   tabletTeam: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flexShrink: 1 },
   score: { minWidth: 52, alignItems: 'center' },
+  twoDigitScore: { fontSize: 42, lineHeight: 52 },
   tabletScore: { minWidth: 96 },
   situation: { minHeight: 22, alignItems: 'center', gap: spacing.xs },
   timeouts: {

@@ -11,7 +11,9 @@ import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 
 const PULSE_SCALE = 1.2;
 
-type ScoreTextProps = Pick<ComponentProps<typeof AppText>, 'variant' | 'color'> & { score: number };
+type ScoreTextProps = Pick<ComponentProps<typeof AppText>, 'variant' | 'color' | 'style'> & {
+  score: number;
+};
 
 /** A score that pulses when it changes. Reanimated skips the pulse under reduced motion. */
 export function ScoreText({ score, ...textProps }: ScoreTextProps) {

@@ -16,7 +16,7 @@ const TIPS: Tip[] = [
     id: 'follow',
     icon: 'star',
     title: 'Never miss a tip-off',
-    message: 'Tap the star on a game or team to get alerts.',
+    message: 'Star a game or team to get alerts.',
   },
   {
     id: 'share',

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { addAlpha } from '@/utils/teamColors';
 
-const FADE_WIDTH = 28;
+const FADE_WIDTH = 20;
 
 /** Scrolls a table's columns sideways, fading the edge behind which more of them lie. */
 export function ColumnScroller({ children }: PropsWithChildren) {

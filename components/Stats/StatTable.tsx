@@ -33,7 +33,7 @@ function getRowSubject({ name, jersey, caption, isOnCourt }: StatRowName): strin
 
 /** A table whose name column stays fixed while the statistics scroll sideways. */
 export function StatTable<Stats>(props: StatTableProps<Stats>) {
-  const { nameHeading, columns, rows, nameWidth = 128, titleBar } = props;
+  const { nameHeading, columns, rows, nameWidth = 124, titleBar } = props;
   const tableStyles = useStatTableStyles();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TABLE_FONT_SCALE);
   const nameColumnWidth = nameWidth * scale + (useIsTablet() ? TABLET_EXTRA_NAME_WIDTH : 0);

@@ -2,9 +2,9 @@ import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarChip } from '@/components/Browse/CalendarChip';
-import { ChipRow } from '@/components/Browse/ChipRow';
-import { Chip } from '@/components/ui/Chip';
+import { CalendarButton } from '@/components/Browse/CalendarButton';
+import { ActionRow } from '@/components/Browse/ActionRow';
+import { Button } from '@/components/ui/Button';
 import { SOCIAL_LINK_KINDS } from '@/constants/socialLinks';
 import { spacing } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
@@ -28,20 +28,34 @@ export function TeamActions({ team }: { team: Schema<'TeamPage'> }) {
 
   return (
     <View style={styles.actions}>
-      <ChipRow>
+      <ActionRow>
         {isStaff && (
-          <Chip
+          <Button
+            variant="outline"
+            size="compact"
             icon="document-text-outline"
             label="Stat sheets"
             onPress={() => router.push({ pathname: '/sheets', params: { teamId: team.id } })}
           />
         )}
-        <Chip icon="share-outline" label="Share page" onPress={shareTeamPage} />
-        <CalendarChip path={`/teams/${team.id}/calendar.ics`} />
+        <Button
+          variant="outline"
+          size="compact"
+          icon="share-outline"
+          label="Share page"
+          onPress={shareTeamPage}
+        />
+        <CalendarButton path={`/teams/${team.id}/calendar.ics`} />
         {team.socialLinks.map(({ kind, url }, index) => (
-          <Chip key={index} {...SOCIAL_LINK_KINDS[kind]} onPress={() => openLink(url)} />
+          <Button
+            variant="outline"
+            size="compact"
+            key={index}
+            {...SOCIAL_LINK_KINDS[kind]}
+            onPress={() => openLink(url)}
+          />
         ))}
-      </ChipRow>
+      </ActionRow>
     </View>
   );
 }

@@ -8,16 +8,19 @@ import type { Schema } from '@/types/api';
 import { DISPLAY_SIDES, getTeam } from '@/utils/gameSides';
 
 export function BoxScores({ game }: { game: Schema<'GameDocument'> }) {
-  const hasPlayerOnCourt = DISPLAY_SIDES.some((side) =>
-    game[side].players.some((player) => player.isOnCourt),
-  );
+  const getPlayers = (side: Schema<'Side'>) =>
+    game[side].players.map((player) => ({
+      ...player,
+      isOnCourt: player.isOnCourt && game.status === 'live',
+    }));
+  const hasPlayerOnCourt = DISPLAY_SIDES.flatMap(getPlayers).some(({ isOnCourt }) => isOnCourt);
   return (
     <View style={styles.tables}>
       {DISPLAY_SIDES.map((side) => (
         <BoxScoreTable
           key={side}
           team={getTeam(game, side)}
-          players={game[side].players}
+          players={getPlayers(side)}
           teamStats={game[side].teamStats}
           totals={game[side].totals}
           onPlayerPress={(playerId) => router.push(`/player/${playerId}`)}

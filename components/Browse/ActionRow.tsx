@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
 
-/** A row of chips that scrolls sideways through the screen's gutters. */
-export function ChipRow({ children }: PropsWithChildren) {
+/** A row of buttons that scrolls sideways through the screen's gutters. */
+export function ActionRow({ children }: PropsWithChildren) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={styles.buttons}
     >
       {children}
     </ScrollView>
@@ -19,5 +19,5 @@ export function ChipRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.md },
-  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  buttons: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -3,14 +3,13 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { ShareActions } from '@/components/ui/ShareActions';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
 
 /** Offers the iCalendar feed at `path`, which follows later changes of time or court. */
-export function CalendarChip({ path }: { path: string }) {
+export function CalendarButton({ path }: { path: string }) {
   const [isOpen, setIsOpen] = useState(false);
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
   const feedUrl = `${useServices().apiUrl}${path}`;
@@ -22,7 +21,13 @@ export function CalendarChip({ path }: { path: string }) {
 
   return (
     <>
-      <Chip icon="calendar-outline" label="Add to calendar" onPress={() => setIsOpen(true)} />
+      <Button
+        variant="outline"
+        size="compact"
+        icon="calendar-outline"
+        label="Add to calendar"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
