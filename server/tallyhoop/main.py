@@ -3,10 +3,13 @@
 from fastapi import FastAPI
 
 from tallyhoop.app import create_app
+from tallyhoop.garbage_collection import tune_garbage_collector
 from tallyhoop.logs import configure_logging
 from tallyhoop.settings import load_settings
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings())
+    app = create_app(load_settings())
+    tune_garbage_collector()
+    return app

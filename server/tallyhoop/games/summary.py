@@ -1,6 +1,7 @@
 """The public summary of a game, which every list and page embeds."""
 
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -72,6 +73,7 @@ def build_game_options() -> list[Any]:
     ]
 
 
+@cache
 def select_games() -> Select[Game]:
     return select(Game).options(*build_game_options())
 

@@ -5,8 +5,14 @@ from collections.abc import Mapping, Sequence
 from tallyhoop.live.schemas import BoxScoreLeaders, BoxScoreLineup, BoxScorePlayer, StatLine
 from tallyhoop.players.identity import PlayerIdentity
 from tallyhoop.plays.roster import get_jersey_sort_key
+from tallyhoop.scoring import stat_line
 from tallyhoop.scoring.box_score import TeamBox
 from tallyhoop.scoring.lineups import Lineup, Rotation
+
+
+def convert_stat_line(line: stat_line.StatLine) -> StatLine:
+    # Trying each camelCase alias first would double the time.
+    return StatLine.model_validate(line, by_alias=False, by_name=True)
 
 
 def build_player_rows(
@@ -19,7 +25,7 @@ def build_player_rows(
             display_name=identity.display_name,
             jersey=identity.jersey,
             is_on_court=player_id in on_court_ids,
-            stats=StatLine.model_validate(line),
+            stats=convert_stat_line(line),
         )
         for player_id, line in box.player_lines.items()
         if (identity := identities[player_id]).id is not None

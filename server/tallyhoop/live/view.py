@@ -5,11 +5,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from tallyhoop.games.models import Game, GameStatus, ResultType
+from tallyhoop.games.models import Game
 from tallyhoop.games.summary import build_game_summary
 from tallyhoop.live.box_score import (
     build_lineup_rows,
     build_player_rows,
+    convert_stat_line,
     find_leaders,
     sum_hidden_lines,
 )
@@ -98,14 +99,13 @@ class GameView:
         game, rules = self._game, self._rules
         box = derive_team_box(self._plays, team_id=team_id, rules=rules)
         rows = build_player_rows(box, self._identities)
-        team_stats = StatLine.model_validate(box.team_line)
-        has_started = game.status != GameStatus.SCHEDULED and game.result_type == ResultType.PLAYS
-        scoreless_period_count = game.current_period - len(box.period_scores) if has_started else 0
+        team_stats = convert_stat_line(box.team_line)
+        period_count = game.current_period if game.has_plays else 0
         return TeamBoxScore(
-            period_scores=box.period_scores + [0] * scoreless_period_count,
+            period_scores=box.period_scores + [0] * (period_count - len(box.period_scores)),
             players=rows,
             team_stats=team_stats if any(value for _, value in team_stats) else None,
-            totals=StatLine.model_validate(box.totals),
+            totals=convert_stat_line(box.totals),
             leaders=find_leaders(rows),
             lineups=box.rotation
             and build_lineup_rows(box.rotation, rows, tracks_clock=game.tracks_clock),
