@@ -22,7 +22,8 @@ export type StackOptions = {
   databaseName?: string;
   /** Overrides the server's settings. */
   environment?: Record<string, string>;
-  uvicornArgs?: string[];
+  /** Defaults to the development entry. */
+  apiFactory?: string;
   onLine: ProcessDefinition['onLine'];
 };
 
@@ -60,11 +61,8 @@ export class Stack {
   }
 
   addApiProcess(name: string, port: number): ManagedProcess {
-    const args = [
-      ...['uvicorn', '--factory', 'dev.main:create_development_app'],
-      ...['--host', this.options.bindHost, '--port', String(port)],
-      ...(this.options.uvicornArgs ?? []),
-    ];
+    const { bindHost, apiFactory = 'dev.main:create_development_app' } = this.options;
+    const args = ['uvicorn', '--factory', apiFactory, '--host', bindHost, '--port', String(port)];
     return this.addPythonProcess(name, args, port);
   }
 
