@@ -32,6 +32,8 @@ router = APIRouter(tags=["games"])
 def create_game(fields: GameCreate, user: CurrentUser, session: DatabaseSession) -> GameRecord:
     require_operator(session, user=user, organization_id=fields.organization_id)
     game = service.create_game(session, organization_id=fields.organization_id, fields=fields)
+    if fields.has_scorer_code:
+        scorers.ensure_scorer_code(session, scope=ScoringScope(game_id=game.id))
     return build_game_record(session, game=game)
 
 

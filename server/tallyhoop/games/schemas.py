@@ -50,6 +50,7 @@ class GameFields(RuleOverrides):
 
 class GameCreate(GameFields):
     organization_id: UUID
+    has_scorer_code: bool = False
 
 
 class GameResult(ApiModel):

@@ -66,6 +66,10 @@ def test_invalid_field_is_named(create_game, fields, expected_field):
     assert (response.status_code, response.json()["field"]) == (422, expected_field)
 
 
+def test_game_can_be_created_with_a_scorer_code(create_game):
+    assert create_game(hasScorerCode=True).json()["scorerCode"]["scorerNames"] == []
+
+
 def test_team_cannot_play_itself(team, create_game):
     response = create_game(awayOpponent=None, awayTeamId=str(team.id))
 
