@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
@@ -25,29 +25,32 @@ export function AlertRow({ alert }: { alert: Schema<'Alert'> }) {
   const type = alert.isBuzzer ? 'buzzer' : alert.kind;
   const time = formatStartTime(alert.createdAt, getDeviceTimeZone());
   return (
-    <ListRow
-      title={alert.title}
-      description={alert.body}
-      accessibilityLabel={`${alert.title}. ${alert.body} ${time}${alert.isRead ? '' : ', new'}`}
-      leading={
-        <View style={[styles.disc, { backgroundColor: colors[DISC_COLORS[type].fill] }]}>
-          <Icon name={ALERT_TYPES[type].icon} size={22} color={DISC_COLORS[type].icon} />
-        </View>
-      }
-      trailing={
-        <View style={styles.status}>
+    <Touchable
+      aria-label={`${alert.title}. ${alert.body} ${time}${alert.isRead ? '' : ', new'}`}
+      onPress={() => router.push(`/g/${alert.gameId}`)}
+      style={styles.row}
+    >
+      <View style={[styles.disc, { backgroundColor: colors[DISC_COLORS[type].fill] }]}>
+        <Icon name={ALERT_TYPES[type].icon} size={22} color={DISC_COLORS[type].icon} />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText variant="label" style={styles.title}>
+            {alert.title}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {time}
           </AppText>
           {!alert.isRead && <View style={styles.unreadDot} />}
         </View>
-      }
-      onPress={() => router.push(`/g/${alert.gameId}`)}
-    />
+        <AppText color="textSecondary">{alert.body}</AppText>
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: spacing.lg },
   disc: {
     width: 42,
     height: 42,
@@ -55,6 +58,8 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  status: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.sm, paddingTop: 3 },
+  texts: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.blue },
 }));

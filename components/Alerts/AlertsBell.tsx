@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { radius, spacing } from '@/constants/tokens';
+import { radius } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useUnreadAlertCount } from '@/hooks/Alerts/useAlertQueries';
 
@@ -33,13 +33,13 @@ export function AlertsBell() {
 const useStyles = createStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
-    top: 2,
-    right: 2,
+    top: 1,
+    left: 22,
     minWidth: 20,
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderWidth: 2,
     borderColor: colors.page,
     borderRadius: radius.full,

@@ -10,7 +10,7 @@ import { getFollowName } from '@/utils/follows';
 import { FollowBadge } from './FollowBadge';
 
 const BADGE_SIZE = 72;
-const ITEM_WIDTH = 88;
+const ITEM_WIDTH = 92;
 
 function Favorite({ follow }: { follow: Follow }) {
   const name = getFollowName(follow);
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   // The rail scrolls under the screen's gutter.
   rail: { marginHorizontal: -spacing.md },
   content: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  item: { width: ITEM_WIDTH, alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
+  item: { width: ITEM_WIDTH, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

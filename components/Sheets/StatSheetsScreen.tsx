@@ -18,8 +18,8 @@ function NoTeamsState() {
     <ScreenScrollView>
       <StateView
         icon="document-text-outline"
-        title="You’re not a coach yet"
-        message={`Ask your club or school to add ${email} to the team’s coach e-mails. Its stat sheets will appear here.`}
+        title="No team lists you as a coach"
+        message={`Ask your club or school to add ${email} as a coach. The team’s stat sheets will appear here.`}
       />
     </ScreenScrollView>
   );

@@ -3,16 +3,17 @@ import { useSubscription } from '@/hooks/Subscription/useSubscription';
 import type { StatSheet } from '@/services/api/sheets';
 import { hasErrorStatus } from '@/services/apiError';
 import type { Schema } from '@/types/api';
+import { formatCount } from '@/utils/formatCount';
 
 import { DownloadRow } from './DownloadRow';
 
 type VerifiedCopyRowProps = { sheet: StatSheet; onQuotaExceeded: () => void };
 
 function describeExport(subscription: Schema<'Subscription'> | undefined): string {
-  const benefit = 'With a code and QR that anyone can check';
+  const benefit = 'With a code that anyone can check';
   if (!subscription || subscription.entitlement.coachActive) return benefit;
   const { limit, usedCount } = subscription.quota;
-  return `${benefit}. ${limit - usedCount} of ${limit} free exports left.`;
+  return `${benefit}\n${formatCount(limit - usedCount, 'free export')} left this season`;
 }
 
 export function VerifiedCopyRow({ sheet, onQuotaExceeded }: VerifiedCopyRowProps) {

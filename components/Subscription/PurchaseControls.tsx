@@ -46,8 +46,7 @@ export function PurchaseControls({ plan, isSubscribed, onSubscribed }: PurchaseC
         </>
       )}
       <AppText variant="caption" color="textSecondary" align="center">
-        {plan.renewalTerms} Manage or cancel your subscription in your App Store or Google Play
-        account.
+        {plan.renewalTerms} Manage or cancel your subscription in your store account.
       </AppText>
     </View>
   );

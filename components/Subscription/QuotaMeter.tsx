@@ -21,7 +21,7 @@ export function QuotaMeter({ quota }: { quota: Schema<'ExportQuota'> }) {
         ))}
       </View>
       <AppText variant="cell" color="textSecondary">
-        Free for the {seasonKey} season. The count resets on August 1.
+        Free for {seasonKey}. Resets on August 1.
       </AppText>
     </Panel>
   );
