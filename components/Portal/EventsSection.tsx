@@ -37,7 +37,7 @@ export function EventsSection({ organizationId }: { organizationId: string }) {
                 icon="trophy-outline"
                 title={event.name}
                 description={describeEvent(event)}
-                onPress={() => router.push(`/events/${event.id}/edit`)}
+                onPress={() => router.push(`/events/${event.id}`)}
               />
             ))}
           </ListGroup>

@@ -6,6 +6,11 @@ export const manageKeys = {
   events: (organizationId: string) => ['manage', 'events', organizationId] as const,
   games: (organizationId: string, filter: ManagedGameFilter) =>
     ['manage', 'games', organizationId, filter] as const,
+  event: (eventId: string) => ['manage', 'event', eventId] as const,
+  game: (gameId: string) => ['manage', 'game', gameId] as const,
+  slugSuggestion: (name: string) => ['manage', 'slugSuggestion', name] as const,
+  gameSetupOptions: (organizationId: string) =>
+    ['manage', 'gameSetupOptions', organizationId] as const,
   team: (teamId: string) => ['manage', 'team', teamId] as const,
   roster: (teamId: string) => ['manage', 'roster', teamId] as const,
   claimedPlayers: () => ['manage', 'claimedPlayers'] as const,

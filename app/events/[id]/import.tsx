@@ -1,0 +1,1 @@
+export { ScheduleImportScreen as default } from '@/components/ScheduleImport/ScheduleImportScreen';

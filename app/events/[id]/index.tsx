@@ -1,0 +1,1 @@
+export { EventOverviewScreen as default } from '@/components/EventEditor/EventOverviewScreen';

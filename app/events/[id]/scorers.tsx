@@ -1,0 +1,1 @@
+export { CourtScorersScreen as default } from '@/components/Scorers/CourtScorersScreen';

@@ -1,0 +1,1 @@
+export { GameEditorScreen as default } from '@/components/GameSetup/GameEditorScreen';
