@@ -11,6 +11,7 @@ from tallyhoop.database import emit_after_commit
 from tallyhoop.games.models import Game
 from tallyhoop.live.encoding import EncodedDocument, encode_document
 from tallyhoop.live.schemas import GameDocument
+from tallyhoop.sheets.issuing import delete_stored_pdfs
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,8 @@ def mark_games_changed(session: Session, *, game_ids: Iterable[UUID] | Select[UU
         .where(Game.id.in_(locked_ids))
         .values(game_version=Game.game_version + 1, feed_version=Game.feed_version + 1)
         .returning(Game.id)
-    )
+    ).all()
+    delete_stored_pdfs(session, game_ids=changed_ids)
     for game_id in changed_ids:
         emit_after_commit(session, GameChanged(game_id))
 

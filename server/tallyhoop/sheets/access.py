@@ -30,7 +30,11 @@ def get_readable_sheet_or_raise(session: Session, *, user: User, sheet_id: UUID)
     get_staffed_team_or_raise(session, user=user, team_id=sheet.team_id)
     if sheet.verified and sheet.created_by_user_id != user.id:
         raise ForbiddenError("not_exporter", "This verified copy belongs to someone else.")
+    require_current_sheet(sheet)
+    return sheet
+
+
+def require_current_sheet(sheet: StatSheet) -> None:
     if sheet.is_superseded:
         message = "This game was reopened. A corrected sheet follows when it is final again."
         raise ConflictError("sheet_superseded", message)
-    return sheet

@@ -1,5 +1,6 @@
-"""What finalizing and reopening a game do to its stat sheets, in the game's transaction."""
+"""What finalizing, reopening and editing a game do to its stat sheets, in the game's transaction."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, select, update
@@ -37,7 +38,13 @@ def issue_stat_sheets(session: Session, *, game: Game, user_id: UUID) -> None:
 
 def supersede_stat_sheets(session: Session, *, game: Game) -> None:
     """Call when `game` is reopened. Its sheets are no longer mailed, listed or served."""
-    is_game_sheet = StatSheet.game_id == game.id
-    session.execute(update(StatSheet).where(is_game_sheet).values(is_superseded=True))
-    sheet_ids = select(StatSheet.id).where(is_game_sheet)
+    session.execute(
+        update(StatSheet).where(StatSheet.game_id == game.id).values(is_superseded=True)
+    )
+    delete_stored_pdfs(session, game_ids=[game.id])
+
+
+def delete_stored_pdfs(session: Session, *, game_ids: Sequence[UUID]) -> None:
+    """Keep a removed name from lingering in storage. A download builds the PDF again."""
+    sheet_ids = select(StatSheet.id).where(StatSheet.game_id.in_(game_ids))
     session.execute(delete(SheetPdf).where(SheetPdf.sheet_id.in_(sheet_ids)))

@@ -8,8 +8,10 @@ from tallyhoop.billing.service import count_export
 from tallyhoop.codes import generate_code, normalize_code
 from tallyhoop.errors import NotFoundError
 from tallyhoop.games.summary import load_game_relationships
+from tallyhoop.live.service import lock_game
 from tallyhoop.orm import get_current_time
 from tallyhoop.seasons import get_season_key
+from tallyhoop.sheets.access import require_current_sheet
 from tallyhoop.sheets.content import load_sheet_content
 from tallyhoop.sheets.models import StatSheet
 from tallyhoop.sheets.storage import store_pdf
@@ -25,6 +27,11 @@ def export_verified_copy(
     """
     # Serializes one user's exports, without blocking rows that only refer to the user.
     session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    # A reopen that ran alongside would not see the new copy, and would leave it current.
+    lock_game(session, game_id=sheet.game_id)
+    session.refresh(sheet, ["is_superseded"])
+    require_current_sheet(sheet)
+
     earlier_copies = session.scalars(
         select(StatSheet).where(
             StatSheet.is_exported_by(user),

@@ -3,8 +3,10 @@ from io import BytesIO
 import pytest
 from PIL import Image
 from pypdf import PdfReader
+from sqlalchemy import select
 
 from tallyhoop.players.models import MAX_ROSTER_SIZE, PrivacyMode
+from tallyhoop.sheets.models import SheetPdf
 from tallyhoop.teams.models import TeamLogo
 from tests.support.sheets import extract_pdf_text
 
@@ -58,6 +60,17 @@ def test_download_after_a_privacy_change_shows_the_new_mode(
     client.put(f"/players/{player.id}/privacy", user=operator, json={"privacyMode": privacy_mode})
 
     assert "Maya" not in extract_pdf_text(client.get(sheet["pdfUrl"], user=coach).content)
+
+
+def test_deleting_a_player_deletes_the_stored_pdfs(
+    client, operator, session, sheet, player, worker
+):
+    worker.run_due_jobs()
+    assert session.scalars(select(SheetPdf)).all()
+
+    client.delete(f"/players/{player.id}", user=operator)
+
+    assert session.scalars(select(SheetPdf)).all() == []
 
 
 def test_unchanged_sheet_is_served_from_storage(client, coach, sheet):

@@ -1,6 +1,9 @@
 import pytest
 
 from tallyhoop.codes import format_code
+from tallyhoop.errors import ConflictError
+from tallyhoop.sheets.access import get_readable_sheet_or_raise
+from tallyhoop.sheets.verified_copies import export_verified_copy
 from tests.support.sheets import export_sheet, extract_pdf_text
 
 
@@ -42,6 +45,15 @@ def test_page_gives_both_scores_after_a_correction(client, code, correct_game):
     assert "Superseded by a correction" in page
     assert "River City Storm 0, Northside Hawks 2" in page
     assert "now River City Storm 0, Northside Hawks 5" in page
+
+
+def test_export_is_refused_when_the_game_was_reopened_meanwhile(app, device, coach, sheet):
+    with app.state.database.begin() as session:
+        loaded_sheet = get_readable_sheet_or_raise(session, user=coach, sheet_id=sheet["id"])
+        device.request("POST", "reopen", json={})
+
+        with pytest.raises(ConflictError, match="sheet_superseded"):
+            export_verified_copy(session, user=coach, sheet=loaded_sheet, public_url="")
 
 
 def test_markup_in_a_team_name_stays_text(client, factory, team, code):
