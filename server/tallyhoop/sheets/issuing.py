@@ -1,4 +1,4 @@
-"""What finalizing, reopening and editing a game do to its stat sheets, in the game's transaction."""
+"""What finalizing, reopening and editing a game do to its stat sheets, in that transaction."""
 
 from collections.abc import Sequence
 from uuid import UUID, uuid4
