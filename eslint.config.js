@@ -61,6 +61,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter, which may be `{}`.
+    files: ['test/{e2e,faults}/support/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'expo/no-dynamic-env-var': 'off',
+    },
+  },
+  {
     // jest.mock factories are hoisted above imports, so they load modules with require.
     files: ['test/support/mockNativeModules.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -4,7 +4,7 @@ import { format } from 'date-fns';
 
 import { getData, type ApiUser, type Schemas } from './client';
 
-export const LOCAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const LOCAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export type TeamWithRoster = Schemas['TeamRecord'] & { players: Schemas['PlayerRecord'][] };
 export type TeamInput = Schemas['TeamCreate'] & { players?: Schemas['PlayerCreate'][] };
@@ -17,7 +17,7 @@ export function createOrganization(
   return getData(operator.api.POST('/organizations', { body }));
 }
 
-export function createPlayer(operator: ApiUser, teamId: string, body: Schemas['PlayerCreate']) {
+function createPlayer(operator: ApiUser, teamId: string, body: Schemas['PlayerCreate']) {
   const params = { path: { team_id: teamId } };
   return getData(operator.api.POST('/teams/{team_id}/players', { params, body }));
 }

@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import Provider, { type Configuration } from 'oidc-provider';
+import OidcProvider, { type Configuration } from 'oidc-provider';
 
 import { listen, type RunningServer } from '../stack/network';
 import { OIDC_CLIENT } from './client';
@@ -46,7 +46,11 @@ function createConfiguration(): Configuration {
   };
 }
 
-async function handleLogin(provider: Provider, request: IncomingMessage, response: ServerResponse) {
+async function handleLogin(
+  provider: OidcProvider,
+  request: IncomingMessage,
+  response: ServerResponse,
+) {
   const login = new URLSearchParams(await text(request)).get('login')?.toLowerCase() ?? '';
   if (!new RegExp(`^${LOGIN_PATTERN}$`).test(login)) {
     response.setHeader('Content-Type', 'text/html; charset=utf-8').end(LOGIN_PAGE);
@@ -61,8 +65,8 @@ async function handleLogin(provider: Provider, request: IncomingMessage, respons
   });
 }
 
-function createProvider(issuer: string, publicOrigin: string): Provider {
-  const provider = new Provider(issuer, createConfiguration());
+function createProvider(issuer: string, publicOrigin: string): OidcProvider {
+  const provider = new OidcProvider(issuer, createConfiguration());
 
   // The addresses of Expo Go and of the browser build differ from one machine to the next.
   provider.Client.prototype.redirectUriAllowed = (uri) =>

@@ -5,7 +5,7 @@ import type { Schemas } from '../api/client';
 export const SIDES = ['home', 'away'] as const;
 export type Side = (typeof SIDES)[number];
 
-export type RecordedPlayer = { key: string; firstName: string; lastName: string; jersey: string };
+type RecordedPlayer = { key: string; firstName: string; lastName: string; jersey: string };
 
 /** `player` is a `RecordedPlayer.key`, or null for a team play. `side` is null on `period_end`. */
 export type RecordedPlay = {
