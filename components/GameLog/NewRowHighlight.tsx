@@ -1,31 +1,23 @@
-import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-  ReduceMotion,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { MIN_TOUCH_TARGET, radius } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
-const HIGHLIGHT_DURATION_MS = 600;
+const HIGHLIGHT_DURATION_MS = 800;
 
 /** Tints the top row of a list whenever `rowCount` changes, for tablets that have no haptics. */
 export function NewRowHighlight({ rowCount }: { rowCount: number }) {
   const styles = useStyles();
-  const opacity = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const [seenRowCount, setSeenRowCount] = useState(rowCount);
 
   useEffect(() => {
-    const fadeOut = withTiming(0, { duration: TRANSITION_DURATION_MS });
-    opacity.set(1);
-    opacity.set(withDelay(HIGHLIGHT_DURATION_MS, fadeOut, ReduceMotion.Never));
-  }, [opacity, rowCount]);
+    const timeoutId = setTimeout(() => setSeenRowCount(rowCount), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [rowCount]);
 
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, animatedStyle]} />;
+  if (rowCount === seenRowCount) return null;
+  return <View style={[StyleSheet.absoluteFill, styles.highlight]} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,5 +1,3 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { useTeam } from '@/hooks/Capture/useTeam';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { Bonus, Side } from '@/utils/scoring/types';
@@ -13,13 +11,9 @@ const BONUS_LABELS: Record<Bonus, string | null> = {
 /** What the header shows for one team. */
 export function useTeamStatus(side: Side) {
   const { name } = useTeam(side);
-  const { score, foulCount, bonusLabel } = useLocalGame(
-    useShallow(({ teams }) => ({
-      score: teams[side].totals.points,
-      foulCount: teams[side].teamFouls,
-      bonusLabel: BONUS_LABELS[teams[side].bonus],
-    })),
-  );
+  const score = useLocalGame(({ teams }) => teams[side].totals.points);
+  const foulCount = useLocalGame(({ teams }) => teams[side].teamFouls);
+  const bonusLabel = useLocalGame(({ teams }) => BONUS_LABELS[teams[side].bonus]);
   const parts = [`${name}: ${score}`, `team fouls ${foulCount}`, bonusLabel?.toLowerCase()];
   const accessibilityLabel = parts.filter(Boolean).join(', ');
   return { name, score, foulCount, bonusLabel, accessibilityLabel };

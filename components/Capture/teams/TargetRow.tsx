@@ -1,18 +1,16 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 
-import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
-import { useConsole, useDispatch } from '@/hooks/Capture/useConsole';
+import { useDispatch } from '@/hooks/Capture/useConsole';
 import { useTeam } from '@/hooks/Capture/useTeam';
 import type { RosterPlayer } from '@/services/playQueue/types';
-import { isAwaitingResult, isSuggested } from '@/store/entry/targets';
 import { formatNameWithJersey } from '@/utils/playerNames';
 import type { Side } from '@/utils/scoring/types';
 
 import { ResultButtons } from './ResultButtons';
+import { RowLayers } from './RowLayers';
 
 type TargetRowProps = PropsWithChildren<{
   side: Side;
@@ -23,21 +21,17 @@ type TargetRowProps = PropsWithChildren<{
   summary?: string;
 }>;
 
-/**
- * A tablet row that credits a play to a player or team, and splits into Made and Miss for a shot.
- * Both faces stay mounted, because mounting them for every row would delay each tap.
- */
+/** A tablet row that credits a play to a player or team, and splits into Made and Miss for a shot. */
 export function TargetRow({ side, player, isDense, summary, children }: TargetRowProps) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const team = useTeam(side);
   const target = { side, playerId: player?.id ?? null };
-  const isSplit = useConsole(({ entry }) => isAwaitingResult(entry, target));
-  const isOutlined = useConsole(({ entry }) => isSuggested(entry, target));
   const label = `${player ? formatNameWithJersey(player) : 'Team'}, ${team.name}`;
   return (
-    <>
-      <View style={isSplit ? layoutStyles.hidden : layoutStyles.fill}>
+    <RowLayers
+      target={target}
+      button={
         <Touchable
           aria-label={summary ? `${label}, ${summary}` : label}
           onPress={() => dispatch({ type: 'targetTapped', target })}
@@ -45,9 +39,8 @@ export function TargetRow({ side, player, isDense, summary, children }: TargetRo
         >
           {children}
         </Touchable>
-        {isOutlined && <View style={styles.outline} />}
-      </View>
-      <View style={isSplit ? layoutStyles.fill : layoutStyles.hidden}>
+      }
+      resultButtons={
         <ResultButtons
           jersey={player?.jersey ?? ''}
           name={player?.displayName ?? 'Team'}
@@ -56,8 +49,8 @@ export function TargetRow({ side, player, isDense, summary, children }: TargetRo
           isDense={isDense}
           onPress={(isMade) => dispatch({ type: 'resultTapped', isMade, target })}
         />
-      </View>
-    </>
+      }
+    />
   );
 }
 
@@ -72,12 +65,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   denseRow: { gap: 6, paddingLeft: 6, paddingRight: spacing.xs },
-  outline: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    borderWidth: 2.5,
-    borderColor: colors.green,
-    borderRadius: radius.md,
-  },
 }));
