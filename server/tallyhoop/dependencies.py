@@ -6,11 +6,12 @@ The getters are async so that FastAPI does not dispatch them to a thread.
 from collections.abc import AsyncIterator, Iterator
 from typing import Annotated, cast
 
-from fastapi import Depends, Request
+from fastapi import Depends, Query, Request
 from sqlalchemy.orm import Session
 
 from tallyhoop.database import Database
 from tallyhoop.rate_limits import RateLimiter
+from tallyhoop.schemas import PageQuery
 from tallyhoop.settings import Settings
 
 
@@ -29,6 +30,7 @@ async def get_rate_limiter(request: Request) -> RateLimiter:
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppDatabase = Annotated[Database, Depends(get_database)]
 AppRateLimiter = Annotated[RateLimiter, Depends(get_rate_limiter)]
+Pagination = Annotated[PageQuery, Query()]
 
 
 async def acquire_database(database: AppDatabase) -> AsyncIterator[Database]:

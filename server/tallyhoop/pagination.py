@@ -1,15 +1,12 @@
 from collections.abc import Callable
-from typing import Annotated, TypeVar
+from typing import TypeVar
 
-from fastapi import Query
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from tallyhoop.schemas import Item, Page, PageQuery
 
 Row = TypeVar("Row")
-
-Pagination = Annotated[PageQuery, Query()]
 
 
 def load_page(

@@ -3,8 +3,7 @@ from fastapi import APIRouter
 from tallyhoop.accounts.dependencies import CurrentUser
 from tallyhoop.alerts import service
 from tallyhoop.alerts.schemas import Alert, AlertsRead, DeviceToken, UnreadAlerts
-from tallyhoop.dependencies import DatabaseSession
-from tallyhoop.pagination import Pagination
+from tallyhoop.dependencies import DatabaseSession, Pagination
 from tallyhoop.schemas import Page
 
 router = APIRouter(tags=["alerts"])

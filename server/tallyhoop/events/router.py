@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from tallyhoop.accounts.dependencies import CurrentUser, get_current_user
-from tallyhoop.dependencies import DatabaseSession
+from tallyhoop.dependencies import DatabaseSession, Pagination
 from tallyhoop.events import records, service, slugs
 from tallyhoop.events.dependencies import OwnedEvent
 from tallyhoop.events.records import build_event_record
@@ -20,7 +20,6 @@ from tallyhoop.events.schemas import (
 from tallyhoop.games import scorers
 from tallyhoop.organizations.access import require_operator
 from tallyhoop.organizations.dependencies import OwnedOrganization
-from tallyhoop.pagination import Pagination
 from tallyhoop.schemas import Page
 
 router = APIRouter(tags=["events"])

@@ -4,11 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import DatabaseSession
+from tallyhoop.dependencies import DatabaseSession, Pagination
 from tallyhoop.follows import games, service
 from tallyhoop.follows.models import FollowTarget, FollowTargetType
 from tallyhoop.follows.schemas import AlertToggleChange, AlertToggles, FollowDetails, FollowedGames
-from tallyhoop.pagination import Pagination
 from tallyhoop.schemas import Page
 
 router = APIRouter(tags=["follows"])

@@ -3,12 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import DatabaseSession
+from tallyhoop.dependencies import DatabaseSession, Pagination
 from tallyhoop.organizations import deletion, service
 from tallyhoop.organizations.dependencies import OwnedOrganization
 from tallyhoop.organizations.records import build_organization_record, list_organization_records
 from tallyhoop.organizations.schemas import OrganizationFields, OrganizationRecord, OwnerCreate
-from tallyhoop.pagination import Pagination
 from tallyhoop.schemas import Page
 from tallyhoop.teams.dependencies import ConfirmationName
 

@@ -4,8 +4,7 @@ from fastapi import APIRouter
 from limits import RateLimitItemPerHour
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import AppRateLimiter, DatabaseSession
-from tallyhoop.pagination import Pagination
+from tallyhoop.dependencies import AppRateLimiter, DatabaseSession, Pagination
 from tallyhoop.players import deletion, guardians, privacy, records, service
 from tallyhoop.players.dependencies import GuardedPlayer, OwnedPlayer, RelatedPlayer
 from tallyhoop.players.roster_merge import merge_roster

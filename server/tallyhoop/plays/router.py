@@ -3,10 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query, status
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import AppRateLimiter, DatabaseSession
+from tallyhoop.dependencies import AppRateLimiter, DatabaseSession, Pagination
 from tallyhoop.games.dependencies import OwnedGame, ScorableGame
 from tallyhoop.games.summary import GameSummary, build_game_summary
-from tallyhoop.pagination import Pagination
 from tallyhoop.plays import devices, finalization, scorer_games, upload
 from tallyhoop.plays.dependencies import LockedOwnedGame, LockedScorableGame
 from tallyhoop.plays.schemas import (

@@ -5,11 +5,10 @@ from fastapi import APIRouter, Depends, Query, Response
 from limits import RateLimitItemPerHour
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import AppRateLimiter, AppSettings, DatabaseSession
+from tallyhoop.dependencies import AppRateLimiter, AppSettings, DatabaseSession, Pagination
 from tallyhoop.downloads import build_download_response, describe_media_type
 from tallyhoop.errors import NotFoundError
 from tallyhoop.games.summary import TeamSummary, build_game_summary
-from tallyhoop.pagination import Pagination
 from tallyhoop.schemas import Page
 from tallyhoop.sheets import service, verified_copies
 from tallyhoop.sheets.access import get_readable_sheet_or_raise

@@ -4,9 +4,8 @@ from fastapi import APIRouter, Response, UploadFile
 from limits import RateLimitItemPerHour
 
 from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import AppRateLimiter, DatabaseSession
+from tallyhoop.dependencies import AppRateLimiter, DatabaseSession, Pagination
 from tallyhoop.organizations.dependencies import OwnedOrganization
-from tallyhoop.pagination import Pagination
 from tallyhoop.schemas import Page
 from tallyhoop.teams import deletion, grants, logos, next_season, records, service
 from tallyhoop.teams.dependencies import ConfirmationName, OwnedTeam
