@@ -11,7 +11,6 @@ from uuid import UUID
 
 import anyio
 import structlog
-from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
 from redis.asyncio.retry import Retry
@@ -23,7 +22,7 @@ from tallyhoop.settings import Settings
 
 TIMEOUT_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 1
-HEALTH_CHECK_INTERVAL_SECONDS = 10
+PING_INTERVAL_SECONDS = 10
 MAX_UNSENT_CHANGES = 1000
 
 logger = structlog.get_logger()
@@ -35,7 +34,6 @@ class RedisRelay:
             settings.redis_url,
             socket_timeout=TIMEOUT_SECONDS,
             socket_connect_timeout=TIMEOUT_SECONDS,
-            health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
             retry=Retry(NoBackoff(), retries=0),
         )
         self._channel_prefix = f"{settings.redis_key_prefix}:games:"
@@ -68,7 +66,7 @@ class RedisRelay:
                 pipeline.publish(self._get_channel(change.game_id), _encode_change(change))
             try:
                 await pipeline.execute()
-            except (RedisError, OSError) as error:
+            except Exception as error:
                 logger.warning("game_publish_failed", error_type=type(error).__name__)
 
     async def receive_changes(self, handle_change: Callable[[GameChanged], None]) -> NoReturn:
@@ -79,8 +77,9 @@ class RedisRelay:
                     await pubsub.connect()  # type: ignore[no-untyped-call]
                     tasks.start_soon(self._update_subscriptions, pubsub)
                     await self._read_messages(pubsub, handle_change)
-            except* (RedisError, OSError):
-                logger.warning("game_subscription_failed")
+            except* Exception as errors:
+                error_type = type(errors.exceptions[0]).__name__
+                logger.warning("game_subscription_failed", error_type=error_type)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def close(self) -> None:
@@ -96,13 +95,19 @@ class RedisRelay:
             if removed_channels := subscribed_channels - channels:
                 await pubsub.unsubscribe(*removed_channels)
             subscribed_channels = channels
-            await self._channels_changed.wait()
+            with anyio.move_on_after(PING_INTERVAL_SECONDS) as idle_timeout:
+                await self._channels_changed.wait()
+            # The client's own health check would read the connection while `_read_messages` does.
+            if idle_timeout.cancelled_caught:
+                await pubsub.ping()
 
     async def _read_messages(
         self, pubsub: PubSub, handle_change: Callable[[GameChanged], None]
     ) -> NoReturn:
         while True:
-            message = await pubsub.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS)
+            # A connection that has died without closing stops answering the pings.
+            with anyio.fail_after(PING_INTERVAL_SECONDS + TIMEOUT_SECONDS):
+                message = await pubsub.get_message(timeout=None)
             # A confirmed subscription counts as a change, because one may just have been missed.
             if message is not None and message["type"] in ("message", "subscribe"):
                 handle_change(self._decode_change(message))
