@@ -10,6 +10,7 @@ from tallyhoop.database import Database
 from tallyhoop.error_handlers import add_error_handlers
 from tallyhoop.jobs.broker import BackgroundEnqueuer
 from tallyhoop.jobs.service import DueJob
+from tallyhoop.live.documents import create_feed_reader
 from tallyhoop.live.hub import open_game_hub
 from tallyhoop.logs import RequestLogMiddleware
 from tallyhoop.rate_limits import RateLimiter
@@ -30,6 +31,8 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The interactive pages load scripts from another host.
         docs=None,
+        # Nothing collects OpenTelemetry data, and looking for a collector slows every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     app.add_middleware(RequestLogMiddleware)
@@ -43,6 +46,7 @@ def create_app(settings: Settings, *, receipt_verifier: ReceiptVerifier | None =
     app = create_api()
     app.state.settings = settings
     app.state.database = Database(settings)
+    app.state.feed_reader = create_feed_reader(app.state.database)
     app.state.redis = create_redis_client(settings)
     app.state.rate_limiter = RateLimiter(settings, app.state.redis)
     app.state.identity_provider = IdentityProvider(settings)

@@ -10,6 +10,9 @@ import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
+# Only its failures are logged: every viewer may poll it, and a line is a fifth of a read's cost.
+POLLED_ROUTE = "/games/{slug_or_id}/box"
+
 logger = structlog.get_logger()
 
 
@@ -80,10 +83,12 @@ class RequestLogMiddleware:
         try:
             await self.app(scope, receive, send_with_request_id)
         finally:
-            logger.info(
-                "request",
-                method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
-                status_code=status_code,
-                duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
-            )
+            route = getattr(scope.get("route"), "path", None)
+            if route != POLLED_ROUTE or status_code != 200:
+                logger.info(
+                    "request",
+                    method=scope["method"],
+                    route=route,
+                    status_code=status_code,
+                    duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
+                )

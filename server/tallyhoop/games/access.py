@@ -57,13 +57,6 @@ def has_slug_or_id(slug_or_id: str) -> ColumnElement[bool]:
         return Game.share_slug == slug_or_id
 
 
-def get_public_game_or_raise(session: Session, *, slug_or_id: str) -> Game:
-    game = session.scalar(select_games().where(has_slug_or_id(slug_or_id)))
-    if game is None:
-        raise NotFoundError("game")
-    return game
-
-
 def get_owned_game_or_raise(session: Session, *, user: User, game_id: UUID) -> Game:
     game = get_game_or_raise(session, game_id=game_id)
     require_operator(session, user=user, organization_id=game.organization_id)

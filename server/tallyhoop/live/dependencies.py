@@ -1,22 +1,16 @@
-from typing import Annotated, cast
+"""Routes call these directly: on the busiest ones, `Depends` is a measurable cost."""
 
-from fastapi import Depends, Request
+from typing import cast
 
-from tallyhoop.database import use_one_snapshot
-from tallyhoop.dependencies import DatabaseSession
-from tallyhoop.games.access import get_public_game_or_raise
+from fastapi import Request
+
+from tallyhoop.live.documents import DocumentReader
 from tallyhoop.live.hub import GameHub
-from tallyhoop.live.view import GameView, load_game_view
 
 
 def get_game_hub(request: Request) -> GameHub:
-    """Called directly: on the busiest routes, resolving a dependency is a measurable cost."""
     return cast(GameHub, request.app.state.game_hub)
 
 
-def load_public_game_view(slug_or_id: str, session: DatabaseSession) -> GameView:
-    use_one_snapshot(session)
-    return load_game_view(session, game=get_public_game_or_raise(session, slug_or_id=slug_or_id))
-
-
-PublicGameView = Annotated[GameView, Depends(load_public_game_view)]
+def get_feed_reader(request: Request) -> DocumentReader:
+    return cast(DocumentReader, request.app.state.feed_reader)

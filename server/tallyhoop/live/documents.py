@@ -1,7 +1,7 @@
-"""Reads game documents through a per-process cache that can never be stale."""
+"""Reads game documents and feeds through a per-process cache that can never be stale."""
 
 from collections import OrderedDict
-from collections.abc import Collection
+from collections.abc import Callable, Collection
 from functools import partial
 from uuid import UUID
 
@@ -14,17 +14,26 @@ from tallyhoop.games.access import get_game_or_raise, has_slug_or_id
 from tallyhoop.games.models import Game
 from tallyhoop.live.coalescing import ReadCoalescer
 from tallyhoop.live.encoding import EncodedDocument, encode_document
-from tallyhoop.live.view import load_game_view
+from tallyhoop.live.schemas import GameDocument, GameFeed
+from tallyhoop.live.view import GameView, load_game_view
 
-MAX_CACHED_DOCUMENTS = 500
+FEED_CACHE_SIZE = 100
 
 
 class DocumentReader:
     """Every read checks the game's version in PostgreSQL, so a privacy change applies at once,
     with or without Redis. Concurrent reads of a game share that query."""
 
-    def __init__(self, database: Database) -> None:
+    def __init__(
+        self,
+        database: Database,
+        *,
+        build_model: Callable[[GameView], GameDocument | GameFeed],
+        cache_size: int,
+    ) -> None:
         self._database = database
+        self._build_model = build_model
+        self._cache_size = cache_size
         self._documents: OrderedDict[UUID, EncodedDocument] = OrderedDict()
         self._coalescer = ReadCoalescer(self._load_document)
 
@@ -41,7 +50,7 @@ class DocumentReader:
     def cache_document(self, document: EncodedDocument) -> None:
         self._documents[document.game_id] = document
         self._documents.move_to_end(document.game_id)
-        if len(self._documents) > MAX_CACHED_DOCUMENTS:
+        if len(self._documents) > self._cache_size:
             self._documents.popitem(last=False)
 
     async def _load_document(self, slug_or_id: str) -> EncodedDocument:
@@ -51,10 +60,20 @@ class DocumentReader:
         document = self._documents.get(game_id)
         if document is None or document.game_version != game_version:
             document = await self._database.run_transaction(
-                partial(_build_document, game_id=game_id)
+                partial(self._build_document, game_id=game_id)
             )
         self.cache_document(document)
         return document
+
+    def _build_document(self, session: Session, *, game_id: UUID) -> EncodedDocument:
+        use_one_snapshot(session)
+        view = load_game_view(session, game=get_game_or_raise(session, game_id=game_id))
+        return encode_document(game_id, self._build_model(view))
+
+
+def create_feed_reader(database: Database) -> DocumentReader:
+    """A void makes every viewer of a game's plays refetch its feed at the same moment."""
+    return DocumentReader(database, build_model=GameView.build_feed, cache_size=FEED_CACHE_SIZE)
 
 
 def _load_version(session: Session, *, slug_or_id: str) -> tuple[UUID, int]:
@@ -63,9 +82,3 @@ def _load_version(session: Session, *, slug_or_id: str) -> tuple[UUID, int]:
     if row is None:
         raise NotFoundError("game")
     return row.id, row.game_version
-
-
-def _build_document(session: Session, *, game_id: UUID) -> EncodedDocument:
-    use_one_snapshot(session)
-    game = get_game_or_raise(session, game_id=game_id)
-    return encode_document(load_game_view(session, game=game).build_document())

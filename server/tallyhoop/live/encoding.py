@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sse_starlette import ServerSentEvent
 
-from tallyhoop.live.schemas import GameDocument, StreamHeartbeat
+from tallyhoop.live.schemas import GameDocument, GameFeed, StreamHeartbeat
 from tallyhoop.orm import get_current_time
 
 
 @dataclass(frozen=True)
 class EncodedDocument:
-    """One version of a game's document. Each encoding is made once and shared by all viewers."""
+    """One version of a game's document or feed. Each encoding is made once, for all viewers."""
 
     game_id: UUID
     game_version: int
@@ -27,8 +27,8 @@ class EncodedDocument:
         return event.encode()
 
 
-def encode_document(document: GameDocument) -> EncodedDocument:
-    return EncodedDocument(document.id, document.game_version, document.model_dump_json().encode())
+def encode_document(game_id: UUID, model: GameDocument | GameFeed) -> EncodedDocument:
+    return EncodedDocument(game_id, model.game_version, model.model_dump_json().encode())
 
 
 def build_heartbeat_event() -> ServerSentEvent:

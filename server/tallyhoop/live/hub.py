@@ -16,10 +16,12 @@ from tallyhoop.live.documents import DocumentReader
 from tallyhoop.live.encoding import EncodedDocument, build_heartbeat_event
 from tallyhoop.live.relay import RedisRelay
 from tallyhoop.live.service import GameChanged
+from tallyhoop.live.view import GameView
 from tallyhoop.settings import Settings
 
 VERSION_CHECK_INTERVAL_SECONDS = 2
 DATABASE_TIMEOUT_SECONDS = 10
+DOCUMENT_CACHE_SIZE = 500
 
 logger = structlog.get_logger()
 
@@ -135,7 +137,10 @@ class GameHub:
 @asynccontextmanager
 async def open_game_hub(settings: Settings, database: Database) -> AsyncIterator[GameHub]:
     relay = RedisRelay(settings)
-    hub = GameHub(DocumentReader(database), relay)
+    reader = DocumentReader(
+        database, build_model=GameView.build_document, cache_size=DOCUMENT_CACHE_SIZE
+    )
+    hub = GameHub(reader, relay)
     database.add_commit_handler(GameChanged, relay.publish)
     # The Redis client can swallow one asyncio cancellation. AnyIO repeats it until a task ends.
     async with anyio.create_task_group() as tasks:

@@ -1,7 +1,8 @@
 from fastapi import APIRouter, Request, Response
 from sse_starlette import EventSourceResponse
 
-from tallyhoop.live.dependencies import PublicGameView, get_game_hub
+from tallyhoop.live.dependencies import get_feed_reader, get_game_hub
+from tallyhoop.live.encoding import EncodedDocument
 from tallyhoop.live.schemas import GameDocument, GameFeed, StreamHeartbeat
 from tallyhoop.live.streaming import open_game_stream
 from tallyhoop.orm import get_current_time
@@ -18,14 +19,7 @@ router = APIRouter(tags=["live"])
 async def get_game_box(slug_or_id: str, request: Request) -> Response:
     """The `X-Server-Time` header lets a device correct its own clock."""
     document = await get_game_hub(request).reader.read_document(slug_or_id)
-    headers = {
-        "Cache-Control": "no-store",
-        "X-Server-Time": get_current_time().isoformat(timespec="milliseconds"),
-    }
-    if "gzip" not in request.headers.get("Accept-Encoding", ""):
-        return Response(document.json, headers=headers, media_type="application/json")
-    headers["Content-Encoding"] = "gzip"
-    return Response(document.gzipped_json, headers=headers, media_type="application/json")
+    return _build_response(request, document)
 
 
 @router.get(
@@ -45,7 +39,17 @@ async def stream_game(slug_or_id: str, request: Request) -> EventSourceResponse:
     )
 
 
-@router.get("/games/{slug_or_id}/feed")
-def get_game_feed(view: PublicGameView, response: Response) -> GameFeed:
-    response.headers["Cache-Control"] = "no-store"
-    return view.build_feed()
+@router.get("/games/{slug_or_id}/feed", response_model=GameFeed)
+async def get_game_feed(slug_or_id: str, request: Request) -> Response:
+    return _build_response(request, await get_feed_reader(request).read_document(slug_or_id))
+
+
+def _build_response(request: Request, document: EncodedDocument) -> Response:
+    headers = {
+        "Cache-Control": "no-store",
+        "X-Server-Time": get_current_time().isoformat(timespec="milliseconds"),
+    }
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return Response(document.json, headers=headers, media_type="application/json")
+    headers["Content-Encoding"] = "gzip"
+    return Response(document.gzipped_json, headers=headers, media_type="application/json")

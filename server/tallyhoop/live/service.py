@@ -56,4 +56,4 @@ def mark_games_changed(session: Session, *, game_ids: Iterable[UUID] | Select[UU
 
 def publish_document(session: Session, *, document: GameDocument) -> None:
     """Send `document` to viewers once the transaction, which holds the game's lock, commits."""
-    emit_after_commit(session, GameChanged(document.id, encode_document(document)))
+    emit_after_commit(session, GameChanged(document.id, encode_document(document.id, document)))

@@ -40,11 +40,12 @@ def test_document_is_compressed_for_clients_that_accept_it(client, game, accepte
     assert response.json()["id"] == str(game.id)
 
 
-def test_unchanged_game_is_read_with_one_query(app, device, home_player):
+@pytest.mark.parametrize("route", ["box", "feed"])
+def test_unchanged_game_is_read_with_one_query(app, device, home_player, route):
     device.record("fg3_made", home_player)
-    device.get_box()
+    device.request("GET", route)
 
-    assert count_queries(app, device.get_box) == 1
+    assert count_queries(app, lambda: device.request("GET", route)) == 1
 
 
 def test_jerseys_0_and_00_are_distinct_rows(device, factory, game):

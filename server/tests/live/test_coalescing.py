@@ -25,11 +25,6 @@ class SlowStore:
 
 
 @pytest.fixture
-def anyio_backend():
-    return "asyncio"
-
-
-@pytest.fixture
 def store():
     return SlowStore()
 

@@ -21,11 +21,6 @@ def build_document(game_version):
 
 
 @pytest.fixture
-def anyio_backend():
-    return "asyncio"
-
-
-@pytest.fixture
 def hub():
     return GameHub(
         create_autospec(DocumentReader, instance=True), create_autospec(RedisRelay, instance=True)

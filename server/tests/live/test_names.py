@@ -73,6 +73,7 @@ def test_hidden_player_is_anonymous_in_lineups(device, home_player, hidden_playe
 def test_privacy_change_applies_to_the_next_read(app, device, factory, game, home_player):
     device.record("fg2_made", home_player)
     device.get_box()
+    device.get_feed()
 
     home_player.profile.privacy_mode = PrivacyMode.JERSEY_ONLY
     factory.save(home_player)
@@ -80,6 +81,7 @@ def test_privacy_change_applies_to_the_next_read(app, device, factory, game, hom
         mark_games_changed(session, game_ids=[game.id])
 
     assert get_home_names(device) == ["#12"]
+    assert device.get_feed()["plays"][0]["text"] == "#12 makes a two"
 
 
 def test_teams_own_view_has_only_its_own_full_names(
