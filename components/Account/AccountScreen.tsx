@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
+import { Columns } from '@/components/Browse/Columns';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { FORM_MAX_WIDTH } from '@/constants/tokens';
 import { useSession } from '@/contexts/SessionContext';
 import { setThemePreference, useThemeStore } from '@/store/themeStore';
 
@@ -24,53 +24,59 @@ export function AccountScreen() {
   const themePreference = useThemeStore((state) => state.preference);
   return (
     <Screen isTabRoot title="Account">
-      <ScreenScrollView maxWidth={FORM_MAX_WIDTH}>
-        <ProfileCard />
-        <Section title="Fans and families">
-          <ListGroup>
-            <ListRow
-              icon="notifications-outline"
-              title="Alert settings"
-              onPress={() => router.push('/alert-settings')}
-            />
-            <ListRow
-              icon="shield-checkmark-outline"
-              title="Player privacy"
-              onPress={() => router.push('/player-privacy')}
-            />
-          </ListGroup>
-        </Section>
-        <Section title="Coaches">
-          <ListGroup>
-            <ListRow
-              icon="document-text-outline"
-              title="Stat sheets"
-              onPress={() => router.push('/sheets')}
-            />
-            <ListRow
-              icon="ribbon-outline"
-              title="Subscription"
-              onPress={() => router.push('/subscription')}
-            />
-          </ListGroup>
-        </Section>
-        <Section title="Appearance">
-          <SegmentedControl
-            label="Theme"
-            options={THEME_OPTIONS}
-            value={themePreference}
-            onChange={setThemePreference}
-          />
-        </Section>
-        <ListGroup>
-          <ListRow
-            icon="lock-closed-outline"
-            title="Your privacy"
-            description="No advertising, no tracking, no resale"
-            onPress={() => router.push('/privacy')}
-          />
-        </ListGroup>
-        {user && <AccountActions />}
+      <ScreenScrollView>
+        <Columns>
+          <>
+            <ProfileCard />
+            <Section title="Fans and families">
+              <ListGroup>
+                <ListRow
+                  icon="notifications-outline"
+                  title="Alert settings"
+                  onPress={() => router.push('/alert-settings')}
+                />
+                <ListRow
+                  icon="shield-checkmark-outline"
+                  title="Player privacy"
+                  onPress={() => router.push('/player-privacy')}
+                />
+              </ListGroup>
+            </Section>
+            <Section title="Coaches">
+              <ListGroup>
+                <ListRow
+                  icon="document-text-outline"
+                  title="Stat sheets"
+                  onPress={() => router.push('/sheets')}
+                />
+                <ListRow
+                  icon="ribbon-outline"
+                  title="Subscription"
+                  onPress={() => router.push('/subscription')}
+                />
+              </ListGroup>
+            </Section>
+          </>
+          <>
+            <Section title="Appearance">
+              <SegmentedControl
+                label="Theme"
+                options={THEME_OPTIONS}
+                value={themePreference}
+                onChange={setThemePreference}
+              />
+            </Section>
+            <ListGroup>
+              <ListRow
+                icon="lock-closed-outline"
+                title="Your privacy"
+                description="No advertising, no tracking, no resale"
+                onPress={() => router.push('/privacy')}
+              />
+            </ListGroup>
+            {user && <AccountActions />}
+          </>
+        </Columns>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
 import { useManagedGames } from '@/hooks/Manage/useManagedGames';
@@ -52,14 +52,7 @@ export function GamesSection({ organizationId, teamId }: GamesSectionProps) {
             )
           }
         </QueryState>
-        {games.hasNextPage && (
-          <Button
-            variant="outline"
-            label="Show more games"
-            isBusy={games.isFetchingNextPage}
-            onPress={games.fetchNextPage}
-          />
-        )}
+        <ShowMoreButton query={games} />
       </Section>
     </>
   );

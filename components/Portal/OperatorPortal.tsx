@@ -1,10 +1,7 @@
-import { useState } from 'react';
-
 import { Columns } from '@/components/Browse/Columns';
-import { IconButton } from '@/components/ui/IconButton';
+import { ShareButton } from '@/components/Browse/ShareButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { ShareSheet } from '@/components/ui/ShareSheet';
 import { usePortalRefresh } from '@/hooks/Manage/usePortalRefresh';
 import type { Schema } from '@/types/api';
 import type { PortalScope } from '@/utils/portalScope';
@@ -19,27 +16,6 @@ import { TeamSwitcher } from './TeamSwitcher';
 
 type OperatorPortalProps = { organizations: Schema<'OrganizationRecord'>[]; scope: PortalScope };
 
-function ShareTeamButton({ team }: { team: Schema<'TeamSummary'> }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon="share-outline"
-        label="Share team page"
-        color="onTeam"
-        onPress={() => setIsOpen(true)}
-      />
-      <ShareSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Share team page"
-        path={`/t/${team.id}`}
-        message={`Follow ${team.name} live on Tallyhoop.`}
-      />
-    </>
-  );
-}
-
 export function OperatorPortal({ organizations, scope }: OperatorPortalProps) {
   const { organization, team } = scope;
   const refreshPortal = usePortalRefresh();
@@ -49,7 +25,9 @@ export function OperatorPortal({ organizations, scope }: OperatorPortalProps) {
       title="Manage"
       titleContent={<TeamSwitcher organizations={organizations} scope={scope} />}
       headerColor={team?.color}
-      actions={team && <ShareTeamButton team={team} />}
+      actions={
+        team && <ShareButton label="Share team page" subject={team.name} path={`/t/${team.id}`} />
+      }
     >
       <ScreenScrollView key={(team ?? organization).id} onRefresh={refreshPortal}>
         <Columns>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { Columns } from '@/components/Browse/Columns';
 import { SignInButton } from '@/components/SignIn/SignInButton';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
 import { FORM_MAX_WIDTH } from '@/constants/tokens';
@@ -55,19 +57,28 @@ export function ScorerPortal() {
     );
   }
   return (
-    <ScreenScrollView maxWidth={FORM_MAX_WIDTH} onRefresh={refreshPortal}>
+    <ScreenScrollView onRefresh={refreshPortal}>
       {games.length > 0 ? (
-        <>
+        <Columns>
           <AssignedGames games={games} />
-          <ListGroup>
-            <ScorerCodeRow />
-            <ListRow
-              icon="add-circle-outline"
-              title="Create a club or school"
-              onPress={openOrganizationForm}
-            />
-          </ListGroup>
-        </>
+          <Section title="More">
+            {organizations.isError && (
+              <Notice
+                tone="warning"
+                message="Couldn’t check for clubs you manage."
+                action={{ label: 'Try again', onPress: refreshPortal }}
+              />
+            )}
+            <ListGroup>
+              <ScorerCodeRow />
+              <ListRow
+                icon="add-circle-outline"
+                title="Create a club or school"
+                onPress={openOrganizationForm}
+              />
+            </ListGroup>
+          </Section>
+        </Columns>
       ) : (
         <QueryState query={organizations} skeleton={skeleton}>
           {() => (

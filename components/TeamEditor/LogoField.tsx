@@ -49,14 +49,24 @@ export function LogoField({ control }: { control: Control<TeamFormValues> }) {
         )}
       </Touchable>
       {uri ? (
-        <Button
-          variant="text"
-          size="compact"
-          icon="trash-outline"
-          label="Remove logo"
-          onPress={() => field.onChange(null)}
-          style={styles.removeButton}
-        />
+        <View style={styles.buttons}>
+          <Button
+            variant="text"
+            size="compact"
+            icon="image-outline"
+            label="Replace"
+            accessibilityLabel="Replace logo"
+            onPress={picker.mutate}
+          />
+          <Button
+            variant="text"
+            size="compact"
+            icon="trash-outline"
+            label="Remove"
+            accessibilityLabel="Remove logo"
+            onPress={() => field.onChange(null)}
+          />
+        </View>
       ) : null}
       {picker.data?.status === 'denied' && (
         <Notice
@@ -85,5 +95,5 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   emptyFrame: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
-  removeButton: { alignSelf: 'center' },
+  buttons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
 }));

@@ -12,6 +12,7 @@ export function MatchupBackground({ awayColor, homeColor }: MatchupBackgroundPro
   return (
     <View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor: awayColor }]}>
       <View style={[styles.homeHalf, { backgroundColor: homeColor }]} />
+      <View style={[styles.homeEdge, { backgroundColor: homeColor }]} />
       <LinearGradient
         colors={[addAlpha(teamShade, 0.4), addAlpha(teamShade, 0)]}
         style={StyleSheet.absoluteFill}
@@ -32,4 +33,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left center',
     transform: [{ rotate: '18deg' }],
   },
+  // In a wide, low header the rotated half does not reach the far corner.
+  homeEdge: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '30%' },
 });

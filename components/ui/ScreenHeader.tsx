@@ -10,6 +10,8 @@ import { goBack } from '@/utils/navigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 22;
+
 export type ScreenHeaderProps = {
   title: string;
   /** Replaces the title text, for example with a switcher. */
@@ -21,6 +23,27 @@ export type ScreenHeaderProps = {
   headerColor?: string;
   headerBackground?: ReactNode;
 };
+
+type HeaderTitleProps = { title: string; isTabRoot?: boolean; isColored: boolean };
+
+function HeaderTitle({ title, isTabRoot, isColored }: HeaderTitleProps) {
+  const pushedStyle = [
+    isColored && styles.coloredTitle,
+    title.length > MAX_FULL_SIZE_TITLE_LENGTH && styles.longTitle,
+  ];
+  return (
+    <AppText
+      role="heading"
+      variant={isTabRoot ? 'display' : 'heading'}
+      color={isColored ? 'onTeam' : 'text'}
+      align={isTabRoot ? 'left' : 'center'}
+      numberOfLines={2}
+      style={isTabRoot ? styles.uppercase : pushedStyle}
+    >
+      {title}
+    </AppText>
+  );
+}
 
 export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, titleContent, isTabRoot, actions, headerColor, headerBackground } = props;
@@ -45,15 +68,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
         )}
         <View style={[styles.title, isTabRoot && styles.tabRootTitle]}>
           {titleContent ?? (
-            <AppText
-              role="heading"
-              variant={isTabRoot ? 'display' : 'heading'}
-              color={contentColor}
-              numberOfLines={1}
-              style={isTabRoot ? styles.uppercase : isColored && styles.coloredTitle}
-            >
-              {title}
-            </AppText>
+            <HeaderTitle title={title} isTabRoot={isTabRoot} isColored={isColored} />
           )}
         </View>
         <View style={[styles.actions, !isTabRoot && styles.side]}>{actions}</View>
@@ -78,6 +93,12 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   tabRootTitle: { flexGrow: 1, paddingLeft: spacing.sm },
   uppercase: { textTransform: 'uppercase', letterSpacing: 0.5 },
-  coloredTitle: { fontFamily: fonts.displayBold, fontSize: 17, textTransform: 'uppercase' },
+  coloredTitle: {
+    fontFamily: fonts.displayBold,
+    fontSize: 17,
+    lineHeight: 24,
+    textTransform: 'uppercase',
+  },
+  longTitle: { fontSize: 16, lineHeight: 22 },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

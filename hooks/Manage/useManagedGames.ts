@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
 import { fetchManagedGames, type ManagedGameFilter } from '@/services/api/organizations';
+import { mergePages } from '@/services/api/pagination';
 
 import { manageKeys } from './manageKeys';
 
@@ -20,7 +21,7 @@ export function useManagedGames(
       fetchManagedGames(api, organizationId, { ...filter, offset: pageParam, limit: pageSize }),
     initialPageParam: 0,
     getNextPageParam: (lastPage) => lastPage.nextOffset,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: ({ pages }) => mergePages(pages),
     meta: { persist: true },
   });
 }

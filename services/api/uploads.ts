@@ -11,10 +11,6 @@ export async function createFileForm({ appendFile }: Services, file: LocalFile):
 }
 
 export async function postFileForm<Result>(api: AxiosInstance, path: string, formData: FormData) {
-  const response = await api.post<Result>(path, formData, {
-    // Without this, axios defaults to a URL-encoded type that Android's client refuses.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: FILE_TRANSFER_TIMEOUT_MS,
-  });
+  const response = await api.post<Result>(path, formData, { timeout: FILE_TRANSFER_TIMEOUT_MS });
   return response.data;
 }

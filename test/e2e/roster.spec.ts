@@ -24,18 +24,35 @@ async function importRosterFile(page: Page) {
   await page.getByRole('button', { name: 'Import 2 players' }).click();
 }
 
+/** Types each value into whichever input has the focus, which must be the named, empty one. */
+async function typePlayer(page: Page, valuesByLabel: Record<string, string>) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await expect(page.getByRole('textbox', { name })).toBeFocused();
+    await expect(page.getByRole('textbox', { name })).toBeEmpty();
+    await page.keyboard.type(`${value}\n`);
+  }
+}
+
 test('players are typed one after another with only the keyboard', async ({ page, operator }) => {
   await openEmptyRoster(page, operator);
   await page.getByRole('button', { name: 'Add players' }).click();
-  const firstNameInput = page.getByRole('textbox', { name: 'First name' });
 
-  for (const player of ['Maya\nRivera\n12\n', 'Zoe\nKim\n3\n']) {
-    await expect(firstNameInput).toBeFocused();
-    await expect(firstNameInput).toBeEmpty();
-    await page.keyboard.type(player);
-  }
+  await typePlayer(page, { 'First name': 'Maya', 'Last name': 'Rivera', Jersey: '12' });
+  await typePlayer(page, { 'First name': 'Zoe', 'Last name': 'Kim', Jersey: '3' });
 
   await expect(page.getByText('Added Zoe Kim · 2 players on the roster')).toBeVisible();
+});
+
+test('a player is removed from their sheet after a confirmation', async ({ page, operator }) => {
+  await openEmptyRoster(page, operator);
+  await importRosterFile(page);
+
+  await page.getByRole('button', { name: 'Zoë Kim, jersey 00' }).click();
+  await page.getByRole('button', { name: 'Remove player' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('button', { name: ', jersey ' })).toHaveText([/Maya Rivera/]);
 });
 
 test('pasted text is reviewed and then saved', async ({ page, operator }) => {

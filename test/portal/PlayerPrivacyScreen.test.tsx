@@ -69,7 +69,7 @@ test('two entries are linked after a confirmation', async () => {
   });
   const [linkButton] = await screen.findAllByRole('button', { name: /Same child/ });
 
-  await user.press(linkButton);
+  await user.press(linkButton!);
   await user.press(screen.getByRole('button', { name: /Summit Prep/ }));
   await user.press(screen.getByRole('button', { name: 'Link' }));
 

@@ -25,11 +25,11 @@ const COLOR_PAIRS: [text: ColorName, background: ColorName][] = [
 
 /** Relative luminance as defined by WCAG 2. */
 function getLuminance(hexColor: string): number {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
+  const linearizeChannel = (offset: number) => {
     const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  };
+  return 0.2126 * linearizeChannel(1) + 0.7152 * linearizeChannel(3) + 0.0722 * linearizeChannel(5);
 }
 
 function getContrastRatio(firstColor: string, secondColor: string): number {
