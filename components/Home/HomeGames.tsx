@@ -10,7 +10,7 @@ import { StateView } from '@/components/ui/StateView';
 import { CONTENT_MAX_WIDTH, radius, spacing } from '@/constants/tokens';
 import { useHomePage } from '@/hooks/Browse/useBrowseQueries';
 
-import { FeaturedCarousel } from './FeaturedCarousel';
+import { FeaturedGames } from './FeaturedGames';
 import { TipCards } from './TipCards';
 
 function HomeSkeleton() {
@@ -41,7 +41,7 @@ export function HomeGames() {
           <GameSectionList
             header={
               <>
-                <FeaturedCarousel games={featured} />
+                <FeaturedGames games={featured} />
                 <TipCards />
               </>
             }

@@ -1,10 +1,11 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select, union
+from sqlalchemy import func, select, union
 from sqlalchemy.orm import Session
 
 from tallyhoop.browse.event_leaders import load_event_leaders
+from tallyhoop.browse.game_lists import is_live_now
 from tallyhoop.browse.records import load_team_records
 from tallyhoop.browse.schemas import EMPTY_RECORD, EventListing, EventPage, EventStanding
 from tallyhoop.errors import NotFoundError
@@ -26,7 +27,7 @@ def load_event_page(session: Session, *, slug: str, day: date | None = None) -> 
     """Load the games of `day`. Without games that day, load the next day, or else the last."""
     event = get_public_event_or_raise(session, slug=slug)
     days = _list_game_days(session, event)
-    earliest_day = day or get_current_time().astimezone(ZoneInfo(event.time_zone)).date()
+    earliest_day = day or _get_current_day(session, event)
     last_day = max(days, default=event.start_date)
     selected_day = next((game_day for game_day in days if game_day >= earliest_day), last_day)
     return EventPage(
@@ -39,6 +40,15 @@ def load_event_page(session: Session, *, slug: str, day: date | None = None) -> 
         standings=_list_standings(session, event),
         leaders=load_event_leaders(session, event_id=event.id),
     )
+
+
+def _get_current_day(session: Session, event: Event) -> date:
+    """Return today, or the start day of a game that is still being played after midnight."""
+    now = get_current_time()
+    live_start_time = session.scalar(
+        select(func.max(Game.start_at)).where(Game.event_id == event.id, is_live_now())
+    )
+    return min(live_start_time or now, now).astimezone(ZoneInfo(event.time_zone)).date()
 
 
 def _list_game_days(session: Session, event: Event) -> list[date]:

@@ -26,6 +26,12 @@ def is_played_by(team_id: UUID) -> ColumnElement[bool]:
     return (Game.home_team_id == team_id) | (Game.away_team_id == team_id)
 
 
+def is_live_now() -> ColumnElement[bool]:
+    """Filter on `Game`: it is live, and its scorer has not abandoned it."""
+    cutoff_time = get_current_time() - INACTIVITY_TIMEOUT
+    return (Game.status == GameStatus.LIVE) & (Game.last_activity_at > cutoff_time)
+
+
 def select_games_by_status(*statuses: GameStatus) -> Select[Game]:
     """Select final games latest first, and any others earliest first."""
     start_order = Game.start_at.desc() if GameStatus.FINAL in statuses else Game.start_at.asc()
@@ -61,11 +67,10 @@ def load_home_page(session: Session) -> HomePage:
 
 def select_listed_games(status: GameStatus) -> Select[Game]:
     statement = select_games_by_status(status)
-    cutoff_time = get_current_time() - INACTIVITY_TIMEOUT
     if status is GameStatus.LIVE:
-        return statement.where(Game.last_activity_at > cutoff_time)
+        return statement.where(is_live_now())
     if status is GameStatus.SCHEDULED:
-        return statement.where(Game.start_at > cutoff_time)
+        return statement.where(Game.start_at > get_current_time() - INACTIVITY_TIMEOUT)
     return statement
 
 

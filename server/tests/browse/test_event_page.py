@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
@@ -49,6 +49,17 @@ def test_games_are_split_into_days_in_the_events_time_zone(client, weekend_game_
 def test_the_default_day_is_today_or_the_nearest(client, weekend_game_ids, now, expected_day):
     with time_machine.travel(now):
         assert client.get("/events/winter").json()["day"] == expected_day
+
+
+def test_a_game_that_runs_past_midnight_keeps_its_day_selected(
+    client, factory, event, team, rival, weekend_game_ids
+):
+    after_midnight = SATURDAY_NIGHT + timedelta(hours=3, minutes=10)
+    live_columns = {"status": GameStatus.LIVE, "last_activity_at": after_midnight}
+    factory.create_game(team, rival, event_id=event.id, start_at=SATURDAY_NIGHT, **live_columns)
+
+    with time_machine.travel(after_midnight):
+        assert client.get("/events/winter").json()["day"] == "2027-01-09"
 
 
 def test_an_event_without_games_has_a_page(client, event):
