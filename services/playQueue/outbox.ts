@@ -90,7 +90,7 @@ export function replaceActions(outbox: QueuedAction[], updates: QueuedAction[]):
 }
 
 /** Whether the API itself refused the request, so that sending it again would not help. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isRefusal(error: unknown): error is ApiError & { status: number } {
   if (!(error instanceof ApiError) || error.kind !== 'api' || error.status === null) return false;
   return error.status >= 400 && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
 }
