@@ -53,6 +53,7 @@ def render_sheet(content: SheetContent) -> bytes:
 
 def _build_flowables(content: SheetContent) -> list[Flowable]:
     own_team, opponent = content.own_team_first
+    lineup_section = build_lineup_section(content)
     return [
         *build_summary(content),
         Spacer(0, _SECTION_GAP),
@@ -63,8 +64,7 @@ def _build_flowables(content: SheetContent) -> list[Flowable]:
         style.build_paragraph(GLOSSARY, style.CAPTION),
         Spacer(0, _SECTION_GAP),
         build_shot_section(content),
-        Spacer(0, _SECTION_GAP),
-        *build_lineup_section(content),
+        *([Spacer(0, _SECTION_GAP), *lineup_section] if lineup_section else []),
     ]
 
 

@@ -19,12 +19,16 @@ _ZONE_LABELS = {
 
 def build_shot_section(content: SheetContent) -> Flowable:
     teams = content.own_team_first
+    has_locations = any(shot.x is not None for team in teams for shot in team.shots)
+    note = (
+        "A dot is a make and a ring is a miss." if has_locations else "Locations were not tracked."
+    )
     flowables = [
-        *style.build_section_heading("Shots", "A filled dot is a make and a ring is a miss."),
+        *style.build_section_heading("Shots", note),
         build_columns(*(build_paragraph(team.team.name, style.SUBHEADING) for team in teams)),
         Spacer(0, 4),
     ]
-    if any(shot.x is not None for team in teams for shot in team.shots):
+    if has_locations:
         arc = content.game.rules.three_point_arc
         flowables += [build_columns(*(_build_chart(team, arc) for team in teams)), Spacer(0, 6)]
     return KeepTogether([*flowables, build_columns(*map(_build_zone_table, teams))])

@@ -7,9 +7,9 @@
 <section class="hero" style="--left:{{ game.away_team.color }};--right:{{ game.home_team.color }}">
 <p class="overline">{{ location(game) or "Stat sheet" }}</p>
 <div class="matchup">
-<div class="team">{{ badge(game.away_team) }}{{ game.away_team.name }}<b class="points">{{ sheet.away_score }}</b></div>
+<div class="team">{{ badge(game.away_team) }}<b class="points">{{ sheet.away_score }}</b>{{ game.away_team.name }}</div>
 <div class="status"><span>{{ game | format_start_day }}</span><span>{{ "On the sheet" if sheet.is_superseded else "Final" }}</span></div>
-<div class="team">{{ badge(game.home_team) }}{{ game.home_team.name }}<b class="points">{{ sheet.home_score }}</b></div>
+<div class="team">{{ badge(game.home_team) }}<b class="points">{{ sheet.home_score }}</b>{{ game.home_team.name }}</div>
 </div>
 </section>
 <div class="message">
