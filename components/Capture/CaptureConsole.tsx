@@ -3,6 +3,7 @@ import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { createStyles } from '@/contexts/ThemeContext';
 import { ConsoleContext } from '@/hooks/Capture/useConsole';
@@ -28,6 +29,10 @@ const SCREEN_OPTIONS = { gestureEnabled: false };
 export function CaptureConsole() {
   const styles = useStyles();
   const store = useConsoleStore();
+  const isMenuOpen = useStore(
+    store,
+    ({ overlay }) => overlay?.name === 'playMenu' || overlay?.name === 'gameMenu',
+  );
   const isFocused = useIsFocused();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -44,7 +49,9 @@ export function CaptureConsole() {
       <Stack.Screen options={SCREEN_OPTIONS} />
       {isFocused && <StatusBar style="light" hidden={layoutName === 'phoneLandscape'} />}
       <View style={styles.screen}>
-        <Layout width={width} height={height} />
+        <View aria-hidden={isMenuOpen} style={styles.screen}>
+          <Layout width={width} height={height} />
+        </View>
         <ConsoleOverlays isPhone={layoutName.startsWith('phone')} />
       </View>
     </ConsoleContext>

@@ -2,7 +2,7 @@ import type { PlayDraft, PlayType } from '@/utils/scoring/types';
 
 import type { Entry, EntryContext, Prompt, Target } from './types';
 
-export function isSameTarget(first: Target | null, second: Target): boolean {
+function isSameTarget(first: Target | null, second: Target): boolean {
   return first?.side === second.side && first.playerId === second.playerId;
 }
 

@@ -10,7 +10,7 @@ export type Stat =
 
 export type StatVariant = 'offensive' | 'technical';
 
-export type RecordedShot = { shooter: Target; location: CourtLocation | null };
+type RecordedShot = { shooter: Target; location: CourtLocation | null };
 
 /** An optional follow-up to the play just recorded. `side` is the team that can answer it. */
 export type Prompt =

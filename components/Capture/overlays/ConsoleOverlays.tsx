@@ -1,12 +1,12 @@
 import { LocalBoxScore } from '@/components/Capture/LocalBoxScore';
 import { GameLogSheet } from '@/components/GameLog/GameLogSheet';
 import { ShareSheet } from '@/components/ui/ShareSheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { useCloseOverlay, useConsole } from '@/hooks/Capture/useConsole';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { getMatchupName } from '@/utils/gameStatus';
 
 import { ConsoleMenu } from './ConsoleMenu';
-import { ConsoleSheet } from './ConsoleSheet';
 import { ExitSheet } from './ExitSheet';
 import { FixScoreSheet } from './FixScoreSheet';
 import { PeriodEndSheet } from './PeriodEndSheet';
@@ -63,17 +63,17 @@ export function ConsoleOverlays({ isPhone }: { isPhone: boolean }) {
       return <FixScoreSheet onClose={onClose} />;
     case 'boxScore':
       return (
-        <ConsoleSheet onClose={onClose} title="Box score">
+        <Sheet isOpen onClose={onClose} title="Box score">
           <LocalBoxScore />
-        </ConsoleSheet>
+        </Sheet>
       );
     case 'log':
       return <GameLogSheet isOpen onClose={onClose} />;
     case 'tracking':
       return (
-        <ConsoleSheet onClose={onClose} title="What to track">
+        <Sheet isOpen onClose={onClose} title="What to track">
           <TrackingSwitches />
-        </ConsoleSheet>
+        </Sheet>
       );
     case 'share':
       return <GameShareSheet onClose={onClose} />;

@@ -1,9 +1,8 @@
 import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
 import { useOpenFinalize } from '@/hooks/Capture/useOpenFinalize';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { goBack } from '@/utils/navigation';
-
-import { ConsoleSheet } from './ConsoleSheet';
 
 export function ExitSheet({ onClose }: { onClose: () => void }) {
   const openFinalize = useOpenFinalize();
@@ -16,7 +15,8 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ConsoleSheet
+    <Sheet
+      isOpen
       onClose={onClose}
       title="Leave the console?"
       subtitle={`The game stays open until you finish it, and you can come back at any time.${clockNote}`}
@@ -36,6 +36,6 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
         label="Leave for now"
         onPress={leaveConsole}
       />
-    </ConsoleSheet>
+    </Sheet>
   );
 }

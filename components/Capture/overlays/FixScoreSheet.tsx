@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 
-import { ConsoleSheet } from './ConsoleSheet';
 import { ScoreSteppers } from './ScoreSteppers';
+import { Sheet } from '@/components/ui/Sheet';
 import { useScoreCheck } from './useScoreCheck';
 
 export function FixScoreSheet({ onClose }: { onClose: () => void }) {
@@ -13,7 +13,8 @@ export function FixScoreSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ConsoleSheet
+    <Sheet
+      isOpen
       onClose={onClose}
       title="Match the scoreboard"
       subtitle="The difference goes to the team. To credit a player, fix the play in the log."
@@ -27,6 +28,6 @@ export function FixScoreSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <ScoreSteppers scoreCheck={scoreCheck} />
-    </ConsoleSheet>
+    </Sheet>
   );
 }

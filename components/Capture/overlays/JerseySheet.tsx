@@ -12,7 +12,7 @@ import type { RosterPlayer } from '@/services/playQueue/types';
 import { formatNameWithJersey } from '@/utils/playerNames';
 import type { Side } from '@/utils/scoring/types';
 
-import { ConsoleSheet } from './ConsoleSheet';
+import { TallSheet } from './TallSheet';
 
 const MAX_JERSEY_LENGTH = 2;
 
@@ -47,7 +47,7 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
 
   const saveLabel = player ? 'Save jersey' : 'Add to roster';
   return (
-    <ConsoleSheet
+    <TallSheet
       onClose={onClose}
       title={player ? 'Change jersey' : 'Add player'}
       subtitle={player ? formatNameWithJersey(player) : team.name}
@@ -60,7 +60,7 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
         {isTaken ? `Another player already wears #${jersey}.` : hint}
       </AppText>
       <NumberPad digits={jersey} maxLength={MAX_JERSEY_LENGTH} onChange={setJersey} />
-    </ConsoleSheet>
+    </TallSheet>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
 import { useDispatch } from '@/hooks/Capture/useConsole';
 import { useOpenFinalize } from '@/hooks/Capture/useOpenFinalize';
 import { usePeriod } from '@/hooks/Capture/usePeriod';
@@ -6,7 +7,6 @@ import { useGameActions } from '@/hooks/Scoring/useLocalGame';
 import { playHaptic } from '@/services/haptics';
 import { getPeriodName } from '@/utils/periods';
 
-import { ConsoleSheet } from './ConsoleSheet';
 import { ScoreSteppers } from './ScoreSteppers';
 import { useScoreCheck } from './useScoreCheck';
 
@@ -50,13 +50,14 @@ export function PeriodEndSheet({ onClose }: { onClose: () => void }) {
     </>
   );
   return (
-    <ConsoleSheet
+    <Sheet
+      isOpen
       onClose={onClose}
       title={`End of ${name}`}
       subtitle="Does the scoreboard agree? If not, match it here."
       footer={footer}
     >
       <ScoreSteppers scoreCheck={scoreCheck} />
-    </ConsoleSheet>
+    </Sheet>
   );
 }

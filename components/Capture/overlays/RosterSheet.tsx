@@ -5,12 +5,12 @@ import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { PlayerGrid } from '@/components/Capture/controls/PlayerGrid';
 import { TeamSwitch } from '@/components/Capture/controls/TeamSwitch';
 import { AppText } from '@/components/ui/AppText';
+import { Sheet } from '@/components/ui/Sheet';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import type { Side } from '@/utils/scoring/types';
 
 import { AddPlayerButton } from './AddPlayerButton';
-import { ConsoleSheet } from './ConsoleSheet';
 import { JerseySheet } from './JerseySheet';
 
 export function RosterSheet({ initialSide, onClose }: { initialSide: Side; onClose: () => void }) {
@@ -18,7 +18,7 @@ export function RosterSheet({ initialSide, onClose }: { initialSide: Side; onClo
   const [editedPlayer, setEditedPlayer] = useState<RosterPlayer | null>(null);
   const roster = useLocalGame(({ rosters }) => rosters[side]);
   return (
-    <ConsoleSheet onClose={onClose} title="Rosters">
+    <Sheet isOpen onClose={onClose} title="Rosters">
       <TeamSwitch value={side} onChange={setSide} />
       <AppText color="textSecondary">
         {roster.length > 0
@@ -32,6 +32,6 @@ export function RosterSheet({ initialSide, onClose }: { initialSide: Side; onClo
       {editedPlayer && (
         <JerseySheet side={side} player={editedPlayer} onClose={() => setEditedPlayer(null)} />
       )}
-    </ConsoleSheet>
+    </Sheet>
   );
 }

@@ -12,7 +12,7 @@ import { formatClock } from '@/utils/gameClock';
 import { getPeriodName } from '@/utils/periods';
 import { getPeriodSeconds } from '@/utils/scoring/clock';
 
-import { ConsoleSheet } from './ConsoleSheet';
+import { TallSheet } from './TallSheet';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -40,7 +40,7 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ConsoleSheet
+    <TallSheet
       onClose={onClose}
       title="Set clock"
       footer={
@@ -75,7 +75,7 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
         </View>
       </View>
       <NumberPad digits={digits} maxLength={MAX_DIGIT_COUNT} onChange={setDigits} />
-    </ConsoleSheet>
+    </TallSheet>
   );
 }
 

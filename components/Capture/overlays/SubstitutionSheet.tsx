@@ -16,9 +16,9 @@ import type { Side } from '@/utils/scoring/types';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { AddPlayerButton } from './AddPlayerButton';
-import { ConsoleSheet } from './ConsoleSheet';
 import { EditJerseysButton } from './EditJerseysButton';
 import { buildSubstitutionDrafts, planSubstitution, type TeamSubstitution } from './substitution';
+import { TallSheet } from './TallSheet';
 
 function PlanSummary({ onCourt, leaving, entering }: TeamSubstitution) {
   const resultCount = onCourt.length - leaving.length + entering.length;
@@ -78,7 +78,7 @@ export function SubstitutionSheet({ initialSide, onClose }: SubstitutionSheetPro
     </>
   );
   return (
-    <ConsoleSheet onClose={onClose} title="Substitution" footer={footer}>
+    <TallSheet onClose={onClose} title="Substitution" footer={footer}>
       <TeamSwitch value={side} onChange={setSide} />
       {plans[side].onCourt.length > 0 && (
         <View style={styles.group}>
@@ -105,7 +105,7 @@ export function SubstitutionSheet({ initialSide, onClose }: SubstitutionSheetPro
         <AddPlayerButton side={side} onAdded={(id) => togglePlayer({ id })} />
         <EditJerseysButton side={side} />
       </View>
-    </ConsoleSheet>
+    </TallSheet>
   );
 }
 

@@ -6,7 +6,7 @@ import { FakeScoringServer } from '@/test/support/FakeScoringServer';
 import { renderWithProviders } from '@/test/support/render';
 import type { Schema } from '@/types/api';
 
-export const WINDOW_SIZES = {
+const WINDOW_SIZES = {
   tabletLandscape: { width: 1024, height: 768 },
   tabletPortrait: { width: 768, height: 1024 },
   phone: { width: 390, height: 844 },

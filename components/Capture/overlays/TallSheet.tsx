@@ -5,8 +5,8 @@ import { Sheet } from '@/components/ui/Sheet';
 
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 500;
 
-/** An open sheet. On a phone in landscape its footer scrolls, since it would hide the content. */
-export function ConsoleSheet(props: Omit<ComponentProps<typeof Sheet>, 'isOpen'>) {
+/** An open sheet with several rows of buttons. On a phone in landscape its footer scrolls, to leave them room. */
+export function TallSheet(props: Omit<ComponentProps<typeof Sheet>, 'isOpen'>) {
   const { footer, children, ...sheetProps } = props;
   const isFooterPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   return (
