@@ -53,7 +53,3 @@ export function formatDayRange(startDay: string, endDay: string): string {
 export function formatLongDate(instant: string): string {
   return formatInstant(instant, { year: 'numeric', month: 'long', day: 'numeric' });
 }
-
-export function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}

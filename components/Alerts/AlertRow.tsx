@@ -8,7 +8,8 @@ import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
-import { formatStartTime, getDeviceTimeZone } from '@/utils/scheduleDates';
+import { formatStartTime } from '@/utils/scheduleDates';
+import { getDeviceTimeZone } from '@/utils/timeZones';
 
 import { ALERT_TYPES, type AlertType } from './alertTypes';
 

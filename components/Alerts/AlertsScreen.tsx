@@ -15,7 +15,8 @@ import { useAlerts, useMarkAlertsRead } from '@/hooks/Alerts/useAlertQueries';
 import { useCoarseTime } from '@/hooks/useCoarseTime';
 import type { Schema } from '@/types/api';
 import { groupBy } from '@/utils/groupBy';
-import { formatStartDay, getDeviceTimeZone } from '@/utils/scheduleDates';
+import { formatStartDay } from '@/utils/scheduleDates';
+import { getDeviceTimeZone } from '@/utils/timeZones';
 
 import { AlertRow } from './AlertRow';
 
