@@ -6,7 +6,7 @@ import { MAX_COURT_COUNT, type EventFormValues } from '@/schemas/event';
 import { nameSchema } from '@/schemas/fields';
 
 function getNextCourtName(courts: string[]): string {
-  let number = 1;
+  let number = courts.length + 1;
   while (courts.includes(`Court ${number}`)) number += 1;
   return `Court ${number}`;
 }

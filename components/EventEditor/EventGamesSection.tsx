@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 
-import { PortalGameCard } from '@/components/Portal/PortalGameCard';
+import { ManagedGameList } from '@/components/Portal/ManagedGameList';
 import { Button } from '@/components/ui/Button';
-import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
 import { useManagedGames } from '@/hooks/Manage/useManagedGames';
 import type { Schema } from '@/types/api';
@@ -30,35 +28,17 @@ export function EventGamesSection({ event }: { event: Schema<'EventRecord'> }) {
       {gameCount > 0 && (
         <Button variant="outline" icon="document-attach-outline" {...importAction} />
       )}
-      <QueryState query={games} skeleton={<SkeletonList rowCount={2} rowHeight={150} />}>
-        {(items) =>
-          items.length > 0 ? (
-            items.map((game) => (
-              <PortalGameCard
-                key={game.id}
-                game={game}
-                canScore={game.canScore}
-                canEdit={game.canEdit}
-              />
-            ))
-          ) : (
-            <StateView
-              icon="calendar-outline"
-              title="No games yet"
-              message="Paste the whole schedule from your spreadsheet, or add games one at a time."
-              action={importAction}
-            />
-          )
+      <ManagedGameList
+        games={games}
+        emptyState={
+          <StateView
+            icon="calendar-outline"
+            title="No games yet"
+            message="Paste the whole schedule from your spreadsheet, or add games one at a time."
+            action={importAction}
+          />
         }
-      </QueryState>
-      {games.hasNextPage && (
-        <Button
-          variant="outline"
-          label="Show more games"
-          isBusy={games.isFetchingNextPage}
-          onPress={games.fetchNextPage}
-        />
-      )}
+      />
     </Section>
   );
 }

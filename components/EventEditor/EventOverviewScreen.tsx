@@ -1,10 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { EditorGate } from '@/components/Portal/EditorGate';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -13,39 +11,18 @@ import { FORM_MAX_WIDTH } from '@/constants/tokens';
 import { useEventRecord } from '@/hooks/EventEditor/useEventRecord';
 import { usePortalRefresh } from '@/hooks/Manage/usePortalRefresh';
 import type { Schema } from '@/types/api';
-import { findRulePreset } from '@/utils/rulePresets';
-import { formatDayRange } from '@/utils/scheduleDates';
 
 import { CourtScorersSection } from './CourtScorersSection';
 import { EventGamesSection } from './EventGamesSection';
+import { EventSummary } from './EventSummary';
+import { InvitedTeamsSection } from './InvitedTeamsSection';
 
+const TITLE = 'Manage event';
 const TAB_OPTIONS = [
   { value: 'games', label: 'Games' },
+  { value: 'teams', label: 'Teams' },
   { value: 'scorers', label: 'Scorers' },
 ];
-
-function EventLinks({ event }: { event: Schema<'EventRecord'> }) {
-  const days = formatDayRange(event.startDate, event.endDate);
-  const presetName = findRulePreset(event.rules)?.name ?? 'Custom';
-  return (
-    <ListGroup>
-      <ListRow
-        icon="create-outline"
-        title="Edit event"
-        description={`${days} · ${presetName} rules`}
-        onPress={() => router.push(`/events/${event.id}/edit`)}
-      />
-      <ListRow
-        icon="globe-outline"
-        title="View public page"
-        description={
-          event.publishFullNames ? 'Shows full names' : 'Shows first names and last initials'
-        }
-        onPress={() => router.push(`/e/${event.slug}`)}
-      />
-    </ListGroup>
-  );
-}
 
 function EventOverview({ event }: { event: Schema<'EventRecord'> }) {
   const refreshRecords = usePortalRefresh();
@@ -53,19 +30,17 @@ function EventOverview({ event }: { event: Schema<'EventRecord'> }) {
   const [isSharing, setIsSharing] = useState(false);
   return (
     <Screen
-      title={event.name}
+      title={TITLE}
       actions={
         <IconButton icon="share-outline" label="Share event" onPress={() => setIsSharing(true)} />
       }
     >
       <ScreenScrollView maxWidth={FORM_MAX_WIDTH} onRefresh={refreshRecords}>
-        <EventLinks event={event} />
+        <EventSummary event={event} />
         <SegmentedControl label="Show" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-        {tab === 'games' ? (
-          <EventGamesSection event={event} />
-        ) : (
-          <CourtScorersSection event={event} />
-        )}
+        {tab === 'games' && <EventGamesSection event={event} />}
+        {tab === 'teams' && <InvitedTeamsSection organizationId={event.organizationId} />}
+        {tab === 'scorers' && <CourtScorersSection event={event} />}
       </ScreenScrollView>
       <ShareSheet
         isOpen={isSharing}
@@ -82,7 +57,7 @@ function EventOverview({ event }: { event: Schema<'EventRecord'> }) {
 export function EventOverviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <EditorGate title="Event" query={useEventRecord(id)}>
+    <EditorGate title={TITLE} query={useEventRecord(id)}>
       {(event) => <EventOverview event={event} />}
     </EditorGate>
   );

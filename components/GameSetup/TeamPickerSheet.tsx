@@ -2,15 +2,15 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { CodeForm } from '@/components/ui/form/CodeForm';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TeamBadge } from '@/components/ui/TeamBadge';
-import { useRedeemInviteCode } from '@/hooks/GameSetup/useGameMutations';
 import type { GameSetupOptions } from '@/hooks/GameSetup/useGameSetupOptions';
 import type { Schema } from '@/types/api';
 import { getTeamCaption } from '@/utils/teamCaption';
+
+import { InviteCodeForm } from './InviteCodeForm';
 
 type TeamPickerProps = {
   options: GameSetupOptions;
@@ -50,18 +50,15 @@ function TeamGroup({ title, teams, selectedTeamId, onSelect }: TeamGroupProps) {
 function TeamPicker(props: TeamPickerProps) {
   const { options, excludedTeamId, onSelect } = props;
   const [isEnteringCode, setIsEnteringCode] = useState(false);
-  const redemption = useRedeemInviteCode(options.organizationId);
   const listTeams = (source: Schema<'TeamSource'>) =>
     options.teams.filter((team) => team.source === source && team.id !== excludedTeamId);
 
   if (isEnteringCode) {
     return (
       <>
-        <CodeForm
-          label="Team invite code"
-          hint="The team’s owner finds it under Edit team. Its players’ stats then count toward their careers."
-          submitLabel="Add team"
-          onSubmit={async (code) => onSelect((await redemption.mutateAsync(code)).id)}
+        <InviteCodeForm
+          organizationId={options.organizationId}
+          onAdded={({ id }) => onSelect(id)}
         />
         <Button variant="text" label="Back to teams" onPress={() => setIsEnteringCode(false)} />
       </>

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 
-import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
 import { useManagedGames } from '@/hooks/Manage/useManagedGames';
 import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
 
 import { AssignedGames } from './AssignedGames';
-import { PortalGameCard } from './PortalGameCard';
+import { ManagedGameList } from './ManagedGameList';
 
 type GamesSectionProps = { organizationId: string; teamId: string | undefined };
 
@@ -31,28 +29,17 @@ export function GamesSection({ organizationId, teamId }: GamesSectionProps) {
     <>
       <AssignedGames games={otherGames} />
       <Section title="Games" action={{ label: 'New game', onPress: openGameSetup }}>
-        <QueryState query={games} skeleton={<SkeletonList rowCount={2} rowHeight={150} />}>
-          {(items) =>
-            items.length > 0 ? (
-              items.map((game) => (
-                <PortalGameCard
-                  key={game.id}
-                  game={game}
-                  canScore={game.canScore}
-                  canEdit={game.canEdit}
-                />
-              ))
-            ) : (
-              <StateView
-                icon="basketball-outline"
-                title="No games yet"
-                message="Your opponent doesn’t need Tallyhoop. Just type their name."
-                action={{ label: 'Schedule a game', onPress: openGameSetup }}
-              />
-            )
+        <ManagedGameList
+          games={games}
+          emptyState={
+            <StateView
+              icon="basketball-outline"
+              title="No games yet"
+              message="Your opponent doesn’t need Tallyhoop. Just type their name."
+              action={{ label: 'Schedule a game', onPress: openGameSetup }}
+            />
           }
-        </QueryState>
-        <ShowMoreButton query={games} />
+        />
       </Section>
     </>
   );

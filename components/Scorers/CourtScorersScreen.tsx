@@ -55,7 +55,11 @@ export function CourtScorersScreen() {
         if (access) return <CourtScorersForm event={event} access={access} />;
         return (
           <Screen title={court}>
-            <StateView icon="search-outline" title="This court is no longer in the event" />
+            <StateView
+              icon="search-outline"
+              title="This court was removed"
+              message="Go back to see the event’s courts."
+            />
           </Screen>
         );
       }}

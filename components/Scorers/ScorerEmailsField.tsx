@@ -13,7 +13,7 @@ export function ScorerEmailsField<Values extends FieldValues, Output>(
     <ChipListField
       {...props}
       label="Scorer e-mails"
-      hint="They sign in with this address and find their games under Manage."
+      hint="They find their games under Manage after signing in."
       addLabel="Add scorer"
       placeholder="scorer@example.com"
       keyboardType="email-address"
