@@ -32,7 +32,7 @@ export function CalendarButton({ path }: { path: string }) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Add to calendar"
-        subtitle="Your calendar updates itself when a time or court changes."
+        subtitle="It updates when a time or court changes."
       >
         {hasOpenFailed && (
           <Notice tone="error" message="No calendar app opened. Copy the link instead." />

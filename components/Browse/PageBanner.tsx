@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { CONTENT_MAX_WIDTH, spacing } from '@/constants/tokens';
@@ -21,8 +22,9 @@ export const BANNER_BADGE_SIZE = 64;
 /** Names the team, event or player at the top of its screen. */
 export function PageBanner({ color, badge, title, subtitle, trailing }: PageBannerProps) {
   const { teamShade } = useTheme().colors;
+  const insets = useSafeAreaInsets();
   return (
-    <View style={{ backgroundColor: color }}>
+    <View style={{ backgroundColor: color, paddingLeft: insets.left, paddingRight: insets.right }}>
       <LinearGradient
         colors={[addAlpha(teamShade, 0), addAlpha(teamShade, 0.35)]}
         style={StyleSheet.absoluteFill}

@@ -26,7 +26,7 @@ export function ShareButton({ label, subject, path }: ShareButtonProps) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={label}
-        subtitle="Anyone with the link can watch. No account needed."
+        subtitle="Anyone can open it, with no account."
         path={path}
         message={subject}
       />

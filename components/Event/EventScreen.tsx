@@ -81,6 +81,7 @@ export function EventScreen() {
     <Screen
       title="Event"
       headerColor={availableEvent && EVENT_COLOR}
+      subheader={availableEvent && <EventBanner event={availableEvent} />}
       actions={
         availableEvent && (
           <ShareButton
@@ -98,7 +99,6 @@ export function EventScreen() {
       >
         {(event) => (
           <>
-            <EventBanner event={event} />
             <RefreshFailureNotice query={query} />
             <EventTabs
               event={event}

@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   card: { borderRadius: radius.sm, backgroundColor: colors.card },
   summary: { gap: spacing.xs, paddingVertical: spacing.md, paddingLeft: spacing.md },
   columns: { flexDirection: 'row' },
-  teams: { flex: 1, gap: 2 },
+  teams: { flex: 1, gap: spacing.xs },
   teamRow: {
     minHeight: 32,
     flexDirection: 'row',

@@ -53,6 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: CONTENT_MAX_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   field: {

@@ -51,8 +51,13 @@ function PlayerBanner({ player: { displayName, jersey, team } }: { player: Schem
 export function PlayerScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlayerPage(id);
+  const availablePlayer = getAvailableData(query);
   return (
-    <Screen title="Player" headerColor={getAvailableData(query)?.team.color}>
+    <Screen
+      title="Player"
+      headerColor={availablePlayer?.team.color}
+      subheader={availablePlayer && <PlayerBanner player={availablePlayer} />}
+    >
       <QueryState
         query={query}
         skeleton={<PageSkeleton />}
@@ -60,7 +65,6 @@ export function PlayerScreen() {
       >
         {(player) => (
           <>
-            <PlayerBanner player={player} />
             <RefreshFailureNotice query={query} />
             <ScreenScrollView onRefresh={query.refetch}>
               <PlayerStats player={player} />

@@ -74,6 +74,7 @@ export function TeamScreen() {
     <Screen
       title="Team"
       headerColor={availableTeam?.color}
+      subheader={availableTeam && <TeamBanner team={availableTeam} />}
       actions={availableTeam && <TeamHeaderActions team={availableTeam} />}
     >
       <QueryState
@@ -83,7 +84,6 @@ export function TeamScreen() {
       >
         {(team) => (
           <>
-            <TeamBanner team={team} />
             <RefreshFailureNotice query={query} />
             <UnderlineTabs label="Team views" options={TABS} value={tab} onChange={setTab} />
             {tab === 'games' ? (
