@@ -52,11 +52,17 @@ function buildSocialLink(url: string): Schema<'SocialLink'> {
   return { kind: SOCIAL_LINK_KINDS_BY_DOMAIN[domain] ?? 'website', url };
 }
 
-export function buildTeamFields({ logo, ...values }: TeamFormValues): Schema<'TeamFields'> {
+/** A link that is already stored keeps its kind. */
+export function buildTeamFields(
+  { logo, ...values }: TeamFormValues,
+  storedLinks: Schema<'SocialLink'>[] = [],
+): Schema<'TeamFields'> {
   return {
     ...values,
     ageGroup: values.programType === 'club' ? values.ageGroup : null,
-    socialLinks: values.socialLinks.map(buildSocialLink),
+    socialLinks: values.socialLinks.map(
+      (url) => storedLinks.find((link) => link.url === url) ?? buildSocialLink(url),
+    ),
   };
 }
 

@@ -4,7 +4,7 @@ import type { Schema } from '@/types/api';
 
 import type { TokenStore } from './types';
 
-export type SessionState = {
+type SessionState = {
   /** expired: the token is no longer valid, but the user and their cached data are kept. */
   status: 'restoring' | 'signedOut' | 'signedIn' | 'expired';
   user: Schema<'Account'> | null;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { Section } from '@/components/ui/Section';
-import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { StateView } from '@/components/ui/StateView';
 import { useManagedGames } from '@/hooks/Manage/useManagedGames';
 import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';

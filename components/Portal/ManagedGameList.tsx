@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { useManagedGames } from '@/hooks/Manage/useManagedGames';
 
@@ -26,14 +26,7 @@ export function ManagedGameList({ games, emptyState }: ManagedGameListProps) {
               ))
         }
       </QueryState>
-      {games.hasNextPage && (
-        <Button
-          variant="outline"
-          label="Show more games"
-          isBusy={games.isFetchingNextPage}
-          onPress={games.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={games} />
     </>
   );
 }

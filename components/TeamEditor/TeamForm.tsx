@@ -21,7 +21,7 @@ type TeamFormProps = {
 };
 
 export function TeamForm({ organizationId, team, initialValues }: TeamFormProps) {
-  const { saveTeam, hasLogoFailed } = useSaveTeam(organizationId, team?.id);
+  const { saveTeam, hasLogoFailed } = useSaveTeam(organizationId, team);
   const form = useForm({
     resolver: zodResolver(teamFormSchema),
     mode: 'onTouched',

@@ -1,10 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, spacing } from '@/constants/tokens';
 
 import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps a focused input, and the button below it, above the keyboard. */
+const KEYBOARD_BOTTOM_OFFSET = 96;
 
 type ScreenScrollViewProps = PropsWithChildren<{
   onRefresh?: () => Promise<unknown>;
@@ -16,14 +20,14 @@ export function ScreenScrollView(props: ScreenScrollViewProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -6,7 +6,7 @@ import { createStyles } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export type StepperProps = {
+type StepperProps = {
   label: string;
   value: number;
   onChange: (value: number) => void;

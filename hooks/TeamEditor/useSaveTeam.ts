@@ -10,7 +10,7 @@ import type { Schema } from '@/types/api';
 type LogoChange = { teamId: string; file: LocalFile | null };
 
 /** Saves the team's fields, then its logo. After a failed upload, a retry creates no second team. */
-export function useSaveTeam(organizationId: string, existingTeamId: string | undefined) {
+export function useSaveTeam(organizationId: string, storedTeam: Schema<'TeamRecord'> | undefined) {
   const services = useServices();
   const creation = useManageMutation(createTeam);
   const update = useManageMutation(
@@ -30,8 +30,8 @@ export function useSaveTeam(organizationId: string, existingTeamId: string | und
   }
 
   async function saveTeam(values: TeamFormValues) {
-    const fields = buildTeamFields(values);
-    const id = existingTeamId ?? creation.data?.id;
+    const fields = buildTeamFields(values, storedTeam?.socialLinks);
+    const id = storedTeam?.id ?? creation.data?.id;
     const team = id
       ? await update.mutateAsync({ ...fields, id })
       : await creation.mutateAsync({ ...fields, organizationId });

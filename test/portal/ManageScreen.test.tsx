@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ManageScreen } from '@/components/Portal/ManageScreen';
 import type { FakeRoutes } from '@/test/support/fakeApi';
@@ -6,6 +6,8 @@ import { FakeScoringServer } from '@/test/support/FakeScoringServer';
 import { renderWithProviders } from '@/test/support/render';
 
 import { buildOperatorRoutes, buildPage, buildTeam } from './records';
+
+const ASSIGNED_GAMES_REFRESH_MS = 5 * 60 * 1000;
 
 function renderPortal(routes: FakeRoutes) {
   return renderWithProviders(<ManageScreen />, { isSignedIn: true, routes });
@@ -35,6 +37,18 @@ test('a scorer reaches the console although the organizations fail to load', asy
   await user.press(await screen.findByRole('button', { name: /^Score River City/ }));
 
   expect(getPathname()).toBe('/score/game-1');
+});
+
+test('a scorer whose session expires can still open their stored games', async () => {
+  const server = new FakeScoringServer();
+  await renderPortal({ ...server.routes, 'GET /manage/organizations': buildPage([]) });
+  await screen.findByRole('button', { name: /^Score River City/ });
+  server.failure = { status: 401, body: { errorCode: 'unauthorized', message: 'Sign in.' } };
+
+  await act(() => jest.advanceTimersByTimeAsync(ASSIGNED_GAMES_REFRESH_MS));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Score River City/ })).toBeOnTheScreen();
 });
 
 test('the checklist counts the items whose data exists', async () => {
