@@ -72,7 +72,8 @@ export class ActionRecorder {
       clock: clock && this.stampClock(clock),
     };
     // The upload also follows a failed write: with storage full, the server keeps the plays.
-    void this.store.appendActions([action]).then(() => this.sync.run());
+    // It starts in a task of its own, so that building the request does not delay the tap's paint.
+    void this.store.appendActions([action]).then(() => setTimeout(() => void this.sync.run()));
   }
 
   private stampClock(change: ClockChange): Clock {
