@@ -1,13 +1,15 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query, status
+from sqlalchemy.orm import Session
 
-from tallyhoop.accounts.dependencies import CurrentUser
-from tallyhoop.dependencies import AppRateLimiter, DatabaseSession, Pagination
+from tallyhoop.accounts.dependencies import CurrentUser, TokenUserId, load_session_user
+from tallyhoop.dependencies import AppDatabase, AppRateLimiter, DatabaseSession, Pagination
 from tallyhoop.games.dependencies import OwnedGame, ScorableGame
 from tallyhoop.games.summary import GameSummary, build_game_summary
 from tallyhoop.plays import devices, finalization, scorer_games, upload
-from tallyhoop.plays.dependencies import LockedOwnedGame, LockedScorableGame
+from tallyhoop.plays.dependencies import LockedOwnedGame, LockedScorableGame, lock_scorable_game
 from tallyhoop.plays.schemas import (
     ClockUpdate,
     FinalizePreview,
@@ -28,10 +30,17 @@ router = APIRouter(tags=["plays"])
 
 
 @router.post("/games/{game_id}/plays")
-def upload_plays(
-    batch: PlayBatch, game: LockedScorableGame, user: CurrentUser, session: DatabaseSession
+async def upload_plays(
+    game_id: UUID, batch: PlayBatch, user_id: TokenUserId, database: AppDatabase
 ) -> PlayBatchResult:
-    return upload.upload_batch(session, game=game, user=user, batch=batch)
+    # Through dependencies, each step would be a separate hand-over to a thread and back, which
+    # viewers would wait for.
+    def authorize_and_upload(session: Session) -> PlayBatchResult:
+        user = load_session_user(session, user_id)
+        game = lock_scorable_game(game_id, user, session)
+        return upload.upload_batch(session, game=game, user=user, batch=batch)
+
+    return await database.run_transaction(authorize_and_upload)
 
 
 @router.get("/games/{game_id}/log")
