@@ -11,10 +11,18 @@ class ApiClient:
         self.settings = settings
 
     def request(self, method, path, *, user=None, headers=None, **options):
-        headers = dict(headers or {})
-        if user is not None:
-            headers["Authorization"] = f"Bearer {create_session_token(self.settings, user.id)}"
+        headers = dict(headers or {}) | self._build_authorization(user)
         return self.http_client.request(method, path, headers=headers, **options)
+
+    def stream(self, method, path, *, user=None, **options):
+        """Like `request`, as a context manager that does not wait for the body."""
+        headers = self._build_authorization(user)
+        return self.http_client.stream(method, path, headers=headers, **options)
+
+    def _build_authorization(self, user):
+        if user is None:
+            return {}
+        return {"Authorization": f"Bearer {create_session_token(self.settings, user.id)}"}
 
     get = partialmethod(request, "GET")
     post = partialmethod(request, "POST")

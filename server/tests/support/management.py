@@ -1,12 +1,11 @@
 """Request bodies and observations that the tests of the management routes share."""
 
-from datetime import UTC, datetime
 from io import BytesIO
-from uuid import uuid4
 
 from PIL import Image
 
 from tallyhoop.teams.models import TeamGrant
+from tests.support.scoring import ScorerDevice
 
 START_AT = "2027-01-09T16:00:00Z"
 
@@ -45,20 +44,7 @@ def grant_team(factory, team, organization):
 
 
 def record_basket(client, user, game, player):
-    play = {
-        "id": str(uuid4()),
-        "actionId": str(uuid4()),
-        "deviceId": str(uuid4()),
-        "seq": 1,
-        "deviceTs": datetime.now(UTC).isoformat(),
-        "period": 1,
-        "clockSec": 300,
-        "type": "fg2_made",
-        "teamId": str(player.team_id),
-        "playerId": str(player.id),
-    }
-    response = client.post(f"/games/{game.id}/plays", user=user, json={"plays": [play]})
-    assert response.json()["results"][0]["status"] == "accepted"
+    ScorerDevice(client, game, user).record("fg2_made", player)
 
 
 def get_box(client, game):
