@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from sqlalchemy.orm import Session
 
 from tallyhoop.games.changes import mark_team_games_changed
-from tallyhoop.players.models import Player, PlayerProfile
+from tallyhoop.players.models import Player, PlayerProfile, PrivacyMode
 from tallyhoop.players.records import list_player_records
 from tallyhoop.players.schemas import PlayerFields, RosterImportResult
 from tallyhoop.players.service import (
@@ -34,7 +34,8 @@ def merge_roster(
     for row, player in updated:
         assign_player_fields(player, row)
     for row in unmatched_rows:
-        player = Player(team_id=team.id, profile=PlayerProfile())
+        profile = PlayerProfile(privacy_mode=_infer_privacy_mode(row, unmatched_players))
+        player = Player(team_id=team.id, profile=profile)
         assign_player_fields(player, row)
         session.add(player)
     if updated:
@@ -61,6 +62,18 @@ def _extract_matches(
             rows.remove(row)
             players.remove(player)
     return matches
+
+
+def _infer_privacy_mode(row: PlayerFields, unmatched_players: Sequence[Player]) -> PrivacyMode:
+    """Return the strictest mode of the players whom `row` may be under another spelling."""
+    name_parts = set(_fold_name(row).split())
+    modes = [
+        player.profile.privacy_mode
+        for player in unmatched_players
+        if (row.jersey and row.jersey == player.jersey)
+        or name_parts.intersection(_fold_name(player).split())
+    ]
+    return max(modes, key=lambda mode: mode.strictness, default=PrivacyMode.DEFAULT)
 
 
 def _fold_name(entry: PlayerFields | Player) -> str:

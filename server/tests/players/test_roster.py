@@ -115,6 +115,25 @@ def test_import_changes_a_jersey_and_keeps_the_privacy_mode(factory, team, impor
     assert (player["jersey"], player["privacyMode"]) == ("3", "hidden")
 
 
+@pytest.mark.parametrize(
+    ("row", "expected_mode"),
+    [
+        ({"firstName": "Maia", "lastName": "Riviera", "jersey": "12"}, "hidden"),
+        ({"firstName": "Rivera", "lastName": "Maya", "jersey": "3"}, "hidden"),
+        ({"firstName": "Ava", "lastName": "Diaz", "jersey": "3"}, "default"),
+    ],
+)
+def test_imported_row_that_may_be_a_hidden_player_starts_hidden(
+    factory, team, import_roster, row, expected_mode
+):
+    factory.create_player(team, privacy_mode=PrivacyMode.HIDDEN)
+
+    players = import_roster(row).json()["players"]
+
+    modes = {player["firstName"]: player["privacyMode"] for player in players}
+    assert modes[row["firstName"]] == expected_mode
+
+
 def test_import_without_a_jersey_keeps_the_current_one(factory, team, import_roster):
     factory.create_player(team)
 
