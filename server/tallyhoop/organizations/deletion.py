@@ -27,7 +27,8 @@ def delete_organization(session: Session, *, organization: Organization) -> None
     """Erase its teams and delete its events. Another club's team keeps the games it played."""
     team_ids = session.scalars(select(Team.id).where(Team.organization_id == organization.id)).all()
     erase_teams(session, team_ids=team_ids)
-    is_own_game = Game.organization_id == organization.id
+    is_orphaned_game = Game.organization_id.is_(None) & involves_teams(team_ids)
+    is_own_game = (Game.organization_id == organization.id) | is_orphaned_game
     is_played_by_other_club = (Game.status != GameStatus.SCHEDULED) & involves_teams(
         select_team_ids_with_page()
     )

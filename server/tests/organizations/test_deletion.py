@@ -61,6 +61,21 @@ def test_unplayed_game_of_an_invited_team_is_deleted(
     assert client.get(f"/games/{game.id}/box").status_code == 404
 
 
+def test_game_is_deleted_with_the_last_club_that_played_it(
+    client, factory, operator, organization, team
+):
+    other_operator = factory.create_user()
+    other_organization = factory.create_organization(other_operator)
+    game = factory.create_game(
+        team, factory.create_team(other_organization), status=GameStatus.LIVE
+    )
+    delete_organization(client, operator, organization)
+
+    delete_organization(client, other_operator, other_organization)
+
+    assert client.get(f"/games/{game.id}/box").status_code == 404
+
+
 def test_final_games_require_the_typed_name(
     client, factory, operator, organization, team, invited_team
 ):
