@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from uuid import UUID
 
 from tallyhoop.live.schemas import FeedCategory, FeedRow, Side
 from tallyhoop.players.identity import PlayerIdentity
@@ -59,7 +60,7 @@ class FeedFormatter:
             period=play.period,
             clock_sec=play.clock_sec if self.rules.is_clock_tracked else None,
             side=self.sides[play.team_id] if play.team_id else None,
-            player_id=self.identities[play.player_id].id if play.player_id else None,
+            player_id=self._get_public_player_id(play),
             text=text,
             detail=self._describe_details(group),
             home_score=group.home_score,
@@ -83,11 +84,17 @@ class FeedFormatter:
     def _describe_details(self, group: PlayGroup) -> str | None:
         is_substitution = group.play.type in SUBSTITUTION_TYPES
         details = [group.play, *group.details] if is_substitution else group.details
-        parts = [f"{format_ordinal(group.foul_count)} personal"] if group.foul_count else []
+        parts = []
+        # A running count would tell one hidden player from another.
+        if group.foul_count and self._get_public_player_id(group.play):
+            parts.append(f"{format_ordinal(group.foul_count)} personal")
         for play_type in sorted({play.type for play in details}):
             names = (self._get_name(play) for play in details if play.type == play_type)
             parts.append(f"{_DETAIL_LABELS[play_type]}: {', '.join(names)}")
         return " · ".join(parts) or None
+
+    def _get_public_player_id(self, play: LogEntry) -> UUID | None:
+        return self.identities[play.player_id].id if play.player_id else None
 
     def _get_name(self, play: LogEntry) -> str:
         if play.player_id is not None:

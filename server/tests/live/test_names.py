@@ -62,6 +62,12 @@ def test_hidden_player_is_anonymous_in_the_feed(device, hidden_player):
     assert (row["text"], row["playerId"]) == ("Player makes a three", None)
 
 
+def test_hidden_players_foul_has_no_running_count(device, hidden_player):
+    device.record("foul", hidden_player)
+
+    assert device.get_feed()["plays"][0]["detail"] is None
+
+
 def test_hidden_player_is_anonymous_in_lineups(device, home_player, hidden_player):
     device.record("sub_in", hidden_player)
     device.record("sub_in", home_player)

@@ -88,9 +88,12 @@ def test_deleting_the_game_closes_its_streams(app, client, stream, game):
 
 
 def test_open_streams_hold_no_database_connection(viewer_app, viewer, settings, game):
-    with ExitStack() as streams:
-        for _ in range(settings.database_pool_size + 1):
-            streams.enter_context(open_stream(viewer, game)).read_document()
+    with ExitStack() as cleanup:
+        streams = [
+            cleanup.enter_context(open_stream(viewer, game))
+            for _ in range(settings.database_pool_size + 1)
+        ]
+        assert all(stream.read_document() for stream in streams)
 
         wait_until(lambda: viewer_app.state.database.engine.pool.checkedout() == 0)
 
