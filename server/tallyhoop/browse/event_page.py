@@ -5,13 +5,13 @@ from sqlalchemy import func, select, union
 from sqlalchemy.orm import Session
 
 from tallyhoop.browse.event_leaders import load_event_leaders
-from tallyhoop.browse.game_lists import is_live_now
+from tallyhoop.browse.game_lists import is_live_now, select_game_summaries
 from tallyhoop.browse.records import load_team_records
 from tallyhoop.browse.schemas import EMPTY_RECORD, EventListing, EventPage, EventStanding
 from tallyhoop.errors import NotFoundError
 from tallyhoop.events.models import Event
 from tallyhoop.games.models import Game
-from tallyhoop.games.summary import GameSummary, TeamSummary, build_game_summary, select_games
+from tallyhoop.games.summary import GameSummary, TeamSummary, build_game_summary
 from tallyhoop.orm import get_current_time
 from tallyhoop.teams.models import Team
 
@@ -60,7 +60,7 @@ def _list_game_days(session: Session, event: Event) -> list[date]:
 def _list_games_of_day(session: Session, event: Event, day: date) -> list[GameSummary]:
     day_start = datetime.combine(day, time.min, ZoneInfo(event.time_zone))
     games = session.scalars(
-        select_games()
+        select_game_summaries()
         .where(Game.event_id == event.id)
         .where(Game.start_at >= day_start, Game.start_at < day_start + timedelta(days=1))
         .order_by(Game.start_at, Game.court, Game.id)

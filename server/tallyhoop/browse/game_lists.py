@@ -1,17 +1,20 @@
 """The lists of games on Home and on team pages."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.orm import Session, joinedload
 
 from tallyhoop.browse.schemas import GameListQuery, HomePage
+from tallyhoop.events.models import Event
 from tallyhoop.games.models import Game, GameStatus
-from tallyhoop.games.summary import GameSummary, build_game_summary, select_games
+from tallyhoop.games.summary import GameSummary, build_game_summary
 from tallyhoop.orm import get_current_time
 from tallyhoop.pagination import load_page
 from tallyhoop.schemas import Page, PageQuery
+from tallyhoop.teams.models import Team
 
 # A live game without activity, or a scheduled game that has not started, is listed this long.
 INACTIVITY_TIMEOUT = timedelta(hours=6)
@@ -32,10 +35,27 @@ def is_live_now() -> ColumnElement[bool]:
     return (Game.status == GameStatus.LIVE) & (Game.last_activity_at > cutoff_time)
 
 
+@cache
+def select_game_summaries() -> Select[Game]:
+    """Select games with only those team and event columns that a summary shows.
+
+    Decoding the other columns for every row is a large part of a long list's cost.
+    """
+    team_columns = (
+        *(Team.name, Team.color, Team.age_group, Team.season),
+        *(Team.logo_version, Team.is_opponent, Team.deleted_at),
+    )
+    return select(Game).options(
+        joinedload(Game.home_team, innerjoin=True).load_only(*team_columns),
+        joinedload(Game.away_team, innerjoin=True).load_only(*team_columns),
+        joinedload(Game.event).load_only(Event.name, Event.slug),
+    )
+
+
 def select_games_by_status(*statuses: GameStatus) -> Select[Game]:
     """Select final games latest first, and any others earliest first."""
     start_order = Game.start_at.desc() if GameStatus.FINAL in statuses else Game.start_at.asc()
-    return select_games().where(Game.status.in_(statuses)).order_by(start_order, Game.id)
+    return select_game_summaries().where(Game.status.in_(statuses)).order_by(start_order, Game.id)
 
 
 def load_game_page(

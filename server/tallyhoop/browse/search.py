@@ -8,6 +8,8 @@ from tallyhoop.teams.models import Team
 from tallyhoop.text import fold_text
 
 MAX_RESULT_COUNT = 20
+# Folded names need no locale, and a common word can match thousands of rows that must be sorted.
+BYTE_ORDER = "C"
 
 
 def search_names(session: Session, *, text: str) -> SearchResults:
@@ -18,7 +20,12 @@ def search_names(session: Session, *, text: str) -> SearchResults:
     teams = session.scalars(
         select(Team)
         .where(_contains_words(Team, folded_text), ~Team.is_opponent, Team.deleted_at.is_(None))
-        .order_by(_lacks_prefix(Team, folded_text), Team.season.desc(), Team.search_name, Team.id)
+        .order_by(
+            _lacks_prefix(Team, folded_text),
+            Team.season.collate(BYTE_ORDER).desc(),
+            Team.search_name.collate(BYTE_ORDER),
+            Team.id,
+        )
         .limit(MAX_RESULT_COUNT)
     )
     events = session.scalars(

@@ -1,3 +1,5 @@
+from functools import cache
+
 from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
@@ -7,6 +9,7 @@ from tallyhoop.players.models import Player, PlayerProfile, PrivacyMode
 from tallyhoop.teams.models import Team
 
 
+@cache
 def select_visible_players() -> Select[Player, Team]:
     """Select the players who may have a public row or page, each with their team."""
     return (

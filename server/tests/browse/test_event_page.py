@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
+from tallyhoop.browse.event_leaders import LEADER_COUNT
 from tallyhoop.games.models import GameStatus
 from tallyhoop.players.models import PrivacyMode
 
@@ -106,3 +107,15 @@ def test_leaders_follow_the_name_rules(client, factory, event, team, finish_game
     finish_game(team, ("fg3_made", hidden), ("fg2_made", jersey_only), event_id=event.id)
 
     assert get_leaders(client, "points") == [("#7", 2)]
+
+
+def test_hidden_players_do_not_count_toward_the_leader_limit(
+    client, factory, event, team, maya, finish_game
+):
+    hidden_players = [
+        factory.create_player(team, privacy_mode=PrivacyMode.HIDDEN) for _ in range(LEADER_COUNT)
+    ]
+    hidden_plays = [("fg3_made", player) for player in hidden_players]
+    finish_game(team, *hidden_plays, ("fg2_made", maya), event_id=event.id)
+
+    assert get_leaders(client, "points") == [("Maya R.", 2)]
