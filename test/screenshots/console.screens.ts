@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import type { ApiUser } from '@/dev/api/client';
 import { sendPlays } from '@/dev/api/plays';
 import { createGameScenario, type ScenarioOptions } from '@/dev/api/scenario';
@@ -29,6 +30,7 @@ function buildLiveScreen(name: string, interaction: Interaction): Screen {
     name: `console-${name}`,
     path: buildLiveGamePath,
     login: LOGIN,
+    minTargetSize: CONSOLE_TARGET_SIZE,
     interact: ({ page, isTablet }) => interaction(new ConsolePage(page), isTablet),
   };
 }
@@ -44,11 +46,18 @@ async function startWithoutSubstitutions({ page }: { page: Page }) {
 
 defineScreens([
   { name: 'console-start', path: buildScheduledGamePath(), login: LOGIN },
-  { name: 'console', path: buildLiveGamePath, login: LOGIN, states: ALL_STATES },
+  {
+    name: 'console',
+    path: buildLiveGamePath,
+    login: LOGIN,
+    states: ALL_STATES,
+    minTargetSize: CONSOLE_TARGET_SIZE,
+  },
   {
     name: 'console-without-opponent-roster',
     path: buildScheduledGamePath({ away: { players: [] } }),
     login: LOGIN,
+    minTargetSize: CONSOLE_TARGET_SIZE,
     interact: startWithoutSubstitutions,
   },
   {

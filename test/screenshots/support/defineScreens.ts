@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { MIN_TOUCH_TARGET } from '@/constants/tokens';
 import { signInLogin, type ApiUser } from '@/dev/api/client';
 import type { DemoData } from '@/dev/demo/seedDemoData';
 import { OUTPUT_DIRECTORY } from '@/dev/stack/paths';
@@ -9,6 +10,7 @@ import { test } from '@/test/e2e/support/fixtures';
 import { getTestStack, readFromGlobalSetup } from '@/test/e2e/support/testStack';
 import { signIn } from '@/test/e2e/support/users';
 
+import { findNameAndContrastViolations, findSmallTargets } from './auditScreen';
 import { fulfillWithServerError, interceptDataRequests, trackRequests } from './network';
 
 const REPAINT_MS = 400;
@@ -32,6 +34,8 @@ export type Screen = {
   interact?: (context: ScreenContext) => Promise<unknown>;
   /** A taller viewport shows a long screen whole. */
   viewportHeight?: number;
+  /** The smallest width and height of a control on the loaded screen. The default is 44. */
+  minTargetSize?: number;
 };
 
 async function openScreen(screen: Screen, state: GenericState | 'loaded', context: ScreenContext) {
@@ -59,7 +63,7 @@ async function openScreen(screen: Screen, state: GenericState | 'loaded', contex
   if (state === 'offline') await page.context().setOffline(true);
 }
 
-/** Declares a test for each screen and state. Each writes a light and a dark screenshot. */
+/** Declares a test for each screen and state. Each is shot and audited in light and dark. */
 export function defineScreens(screens: Screen[]): void {
   for (const screen of screens) {
     for (const state of ['loaded', ...(screen.states ?? [])] as const) {
@@ -78,7 +82,10 @@ export function defineScreens(screens: Screen[]): void {
           await page.waitForTimeout(REPAINT_MS);
           const fileName = `${screen.name}.${state}.${project.name}.${colorScheme}.png`;
           await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName) });
+          expect.soft(await findNameAndContrastViolations(page), colorScheme).toEqual([]);
         }
+        const minTargetSize = (state === 'loaded' && screen.minTargetSize) || MIN_TOUCH_TARGET;
+        expect(await findSmallTargets(page, minTargetSize), 'small targets').toEqual([]);
       });
     }
   }
