@@ -17,7 +17,7 @@ function buildRoster(teamIndex: number): Schemas['PlayerCreate'][] {
   return Array.from({ length: ROSTER_SIZE }, (_, playerIndex) => {
     const index = teamIndex * ROSTER_SIZE + playerIndex;
     return {
-      firstName: FIRST_NAMES[index % FIRST_NAMES.length],
+      firstName: FIRST_NAMES[index % FIRST_NAMES.length] ?? '',
       lastName: LAST_NAMES[index % LAST_NAMES.length],
       jersey: JERSEYS[index % JERSEYS.length],
     };
