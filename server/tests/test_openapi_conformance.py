@@ -4,7 +4,6 @@ The examples are the same on every run. SCHEMATHESIS_EXAMPLE_COUNT raises their 
 """
 
 import os
-import re
 from pathlib import Path
 
 import pytest
@@ -25,7 +24,6 @@ from tallyhoop.accounts.tokens import create_session_token
 from tests.support.identity_provider import install_fake_provider
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "6"))
-UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -38,11 +36,11 @@ OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
 
 @pytest.fixture
-def real_ids(factory, organization, team, game):
-    """Values that take a request past the lookup and the access check, by parameter name."""
+def real_values(factory, organization, team, game):
+    """Values that take a request past the lookups and the rules that no schema can state."""
     event = factory.create_event(organization)
     player = factory.create_player(team)
-    ids = {
+    values = {
         "organization_id": organization.id,
         "team_id": team.id,
         "home_team_id": team.id,
@@ -52,52 +50,59 @@ def real_ids(factory, organization, team, game):
         "slug_or_id": game.share_slug,
         "event_id": event.id,
         "slug": event.slug,
+        "court": event.courts[0],
+        "start_date": event.start_date,
+        "end_date": event.end_date,
+        "time_zone": event.time_zone,
+        "start_at": game.start_at.isoformat(),
+        "device_ts": game.start_at.isoformat(),
         "player_id": player.id,
+        "other_player_id": factory.create_player(game.away_team).id,
     }
-    return {name: str(value) for name, value in ids.items()}
+    return {name: str(value) for name, value in values.items()}
 
 
-def insert_real_ids(value, real_ids, name=""):
-    """Replace each well-formed generated id, and leave malformed values as they are."""
+def insert_real_values(value, real_values, name=""):
     if isinstance(value, dict):
-        return {key: insert_real_ids(item, real_ids, key) for key, item in value.items()}
+        return {key: insert_real_values(item, real_values, key) for key, item in value.items()}
     if isinstance(value, list):
-        return [insert_real_ids(item, real_ids) for item in value]
-    if isinstance(value, str) and UUID_PATTERN.fullmatch(value):
-        return real_ids.get(to_snake(name), value)
-    return value
+        return [insert_real_values(item, real_values) for item in value]
+    return real_values.get(to_snake(name), value) if isinstance(value, str) else value
 
 
-def target_real_records(case, real_ids):
+def target_real_records(case, real_values, mode):
     # A stream of a real game never ends.
     if not case.path.endswith("/stream"):
-        path_parameters = case.path_parameters.items()
-        case.path_parameters = {name: real_ids.get(name, value) for name, value in path_parameters}
-    case.query = insert_real_ids(case.query, real_ids)
-    case.body = insert_real_ids(case.body, real_ids)
+        case.path_parameters = insert_real_values(dict(case.path_parameters), real_values)
+    if mode is GenerationMode.POSITIVE:
+        case.query = insert_real_values(case.query, real_values)
+        case.body = insert_real_values(case.body, real_values)
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-def test_responses_follow_the_schema(operation, app, settings, operator, real_ids):
+def test_responses_follow_the_schema(operation, app, settings, operator, real_values):
     install_fake_provider(app)
     headers = {"Authorization": f"Bearer {create_session_token(settings, operator.id)}"}
     accepts_input = operation.body or operation.query
 
+    def check_cases(client, mode):
+        @given(operation.as_strategy(mode))
+        @hypothesis_settings(
+            max_examples=EXAMPLE_COUNT if accepts_input else 2,
+            derandomize=True,
+            deadline=None,
+            # Requests change the database, so a failing example cannot be shrunk.
+            phases=[Phase.generate],
+            suppress_health_check=list(HealthCheck),
+        )
+        def check_case(case):
+            target_real_records(case, real_values, mode)
+            response = case.call(app=app, session=client, headers=headers)
+            case.validate_response(response, checks=CHECKS)
+
+        check_case()
+
     with get_client(app) as client:
-        for mode in GenerationMode if accepts_input else [GenerationMode.POSITIVE]:
-
-            @given(operation.as_strategy(mode))
-            @hypothesis_settings(
-                max_examples=EXAMPLE_COUNT if accepts_input else 2,
-                derandomize=True,
-                deadline=None,
-                # Requests change the database, so a failing example cannot be shrunk.
-                phases=[Phase.generate],
-                suppress_health_check=list(HealthCheck),
-            )
-            def check_case(case):
-                target_real_records(case, real_ids)
-                response = case.call(app=app, session=client, headers=headers)
-                case.validate_response(response, checks=CHECKS)
-
-            check_case()
+        check_cases(client, GenerationMode.POSITIVE)
+        if accepts_input:
+            check_cases(client, GenerationMode.NEGATIVE)
