@@ -55,7 +55,7 @@ function NewGameForm({ options, params }: { options: GameSetupOptions; params: N
           control={form.control}
           name="hasScorerCode"
           label="Get a scorer code"
-          hint="A link and QR code for whoever sits at the table"
+          hint="A link and QR code for a volunteer"
         />
       </GameFields>
     </FormScreen>

@@ -22,7 +22,7 @@ type ScorerCodeControlProps = {
 };
 
 function describeCode(scorerCode: ScorerCode | null): string {
-  if (!scorerCode) return 'A link and QR code for whoever sits at the table';
+  if (!scorerCode) return 'A link and QR code for a volunteer';
   if (scorerCode.isExpired) return 'Expired, because its games are over';
   const { scorerNames } = scorerCode;
   return scorerNames.length > 0 ? `Used by ${scorerNames.join(', ')}` : 'Nobody has used it yet';

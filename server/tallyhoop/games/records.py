@@ -1,6 +1,5 @@
 """Builds what an operator sees of games."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, select
@@ -8,9 +7,8 @@ from sqlalchemy.orm import Session
 
 from tallyhoop.accounts.models import User
 from tallyhoop.games.access import involves_teams, is_scorable_by
-from tallyhoop.games.models import Game, GameStatus, ScorerAssignment
+from tallyhoop.games.models import Game, GameStatus
 from tallyhoop.games.schemas import (
-    GameOrder,
     GameRecord,
     ManagedGame,
     ManagedGameQuery,
@@ -26,16 +24,15 @@ from tallyhoop.schemas import Page
 from tallyhoop.teams.models import Team
 
 _IS_FINAL = Game.status == GameStatus.FINAL
-_SORT_KEYS: dict[GameOrder, tuple[Any, ...]] = {
-    GameOrder.SCHEDULE: (Game.start_at, Game.court, Game.id),
-    GameOrder.AGENDA: (
-        Game.status != GameStatus.LIVE,
-        _IS_FINAL,
-        case((~_IS_FINAL, Game.start_at)),
-        Game.start_at.desc(),
-        Game.id,
-    ),
-}
+# Live games, then upcoming ones from the soonest, then final ones from the newest.
+_AGENDA_ORDER = (
+    Game.status != GameStatus.LIVE,
+    _IS_FINAL,
+    case((~_IS_FINAL, Game.start_at)),
+    Game.start_at.desc(),
+    Game.court,
+    Game.id,
+)
 
 
 def build_game_record(session: Session, *, game: Game) -> GameRecord:
@@ -54,9 +51,7 @@ def list_managed_games(
 ) -> Page[ManagedGame]:
     """List the games that the organization scheduled or that one of its teams plays in."""
     statement = (
-        select_games()
-        .where(*_build_filters(organization_id, query))
-        .order_by(*_SORT_KEYS[query.order])
+        select_games().where(*_build_filters(organization_id, query)).order_by(*_AGENDA_ORDER)
     )
     page = load_page(session, statement, page=query, build_item=build_game_summary)
     flag_rows = session.execute(
@@ -64,12 +59,11 @@ def list_managed_games(
             Game.id,
             Game.organization_id.in_(select_owned_organization_ids(user)),
             is_scorable_by(user),
-            select(ScorerAssignment.id).where(ScorerAssignment.covers_game()).exists(),
         ).where(Game.id.in_([summary.id for summary in page.items]))
     )
     flags_by_id = {
-        game_id: {"can_edit": bool(is_owned), "can_score": bool(can_score), "has_scorer": is_scored}
-        for game_id, is_owned, can_score, is_scored in flag_rows
+        game_id: {"can_edit": bool(is_owned), "can_score": bool(can_score)}
+        for game_id, is_owned, can_score in flag_rows
     }
     items = [
         ManagedGame(**dict(summary), **flags_by_id[summary.id])
@@ -87,8 +81,6 @@ def _build_filters(organization_id: UUID, query: ManagedGameQuery) -> list[Colum
         filters.append(involves_teams([query.team_id]))
     if query.event_id:
         filters.append(Game.event_id == query.event_id)
-    if query.status:
-        filters.append(Game.status == query.status)
     return filters
 
 

@@ -1,11 +1,10 @@
-from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from tallyhoop.codes import TypedCode
-from tallyhoop.games.models import GameStatus, ResultType
+from tallyhoop.games.models import ResultType
 from tallyhoop.games.rules import GameRules, RuleOverrides
 from tallyhoop.games.summary import GameSummary
 from tallyhoop.players.models import MAX_ROSTER_SIZE
@@ -60,7 +59,6 @@ class GameResult(ApiModel):
 
 
 class ScorerCodeRecord(ApiModel):
-    id: UUID
     code: str
     is_expired: bool
     scorer_names: list[str] = Field(description="Who has redeemed the code.")
@@ -83,22 +81,11 @@ class GameRecord(GameSummary, ScorerAccess):
 class ManagedGame(GameSummary):
     can_edit: bool = Field(description="False when another organization scheduled the game.")
     can_score: bool
-    has_scorer: bool
-
-
-class GameOrder(StrEnum):
-    SCHEDULE = "schedule"
-    AGENDA = "agenda"
 
 
 class ManagedGameQuery(PageQuery):
     team_id: UUID | None = None
     event_id: UUID | None = None
-    status: GameStatus | None = None
-    order: GameOrder = Field(
-        default=GameOrder.AGENDA,
-        description="`schedule` is by start time. `agenda` is live, scheduled, then newest final.",
-    )
 
 
 class ScorerCodeRedemption(ApiModel):

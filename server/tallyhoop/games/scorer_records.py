@@ -26,7 +26,7 @@ def load_scorer_access(
     )
     for code, is_valid in codes:
         access_by_court[code.court].scorer_code = ScorerCodeRecord(
-            id=code.id, code=code.code, is_expired=not is_valid, scorer_names=[]
+            code=code.code, is_expired=not is_valid, scorer_names=[]
         )
     assignments = session.execute(
         select(ScorerAssignment, User)
