@@ -1,4 +1,6 @@
-import { format, parseISO, startOfDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
 import { DEFAULT_RULES } from '@/constants/rulePresets';

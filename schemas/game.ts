@@ -1,5 +1,10 @@
-import { format, parseISO, roundToNearestMinutes, setHours, startOfMinute } from 'date-fns';
-import { fromZonedTime, toZonedTime } from 'date-fns-tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { z } from 'zod';
 
 import { DEFAULT_RULES } from '@/constants/rulePresets';

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { radius, spacing } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
@@ -8,6 +7,7 @@ import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import { CodeText } from './CodeText';
+import { QrCode } from './QrCode';
 import { ShareActions } from './ShareActions';
 import { Sheet } from './Sheet';
 
@@ -31,7 +31,7 @@ export function ShareSheet({ path, message, code, children, ...sheetProps }: Sha
   return (
     <Sheet {...sheetProps}>
       <View accessible role="img" aria-label="QR code of the link" style={styles.qrCode}>
-        <QRCode value={link} size={176} color={colors.qrDark} backgroundColor={colors.qrLight} />
+        <QrCode value={link} size={176} color={colors.qrDark} />
       </View>
       {code ? <CodeText code={code} /> : null}
       <AppText selectable color="textSecondary" align="center">
