@@ -157,11 +157,16 @@ header {
   font-size: 22px;
 }
 .hero .overline {
-  margin-bottom: 12px;
+  margin-top: -12px;
   font-size: 12px;
   font-weight: 500;
   letter-spacing: 1px;
   text-transform: uppercase;
+}
+.hero .overline a {
+  display: inline-flex;
+  align-items: center;
+  min-height: 44px;
 }
 .matchup {
   display: grid;
