@@ -22,6 +22,7 @@ export function ScreenScrollView(props: ScreenScrollViewProps) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ type StepperProps = {
 export function Stepper(props: StepperProps) {
   const { label, value, onChange, min, max, step = 1, formatValue = String } = props;
   const styles = useStyles();
+  useChangeAnnouncement(`${label}: ${formatValue(value)}`);
   return (
     <View style={styles.row}>
       <AppText variant="bodyLarge" style={styles.label}>
@@ -31,7 +33,7 @@ export function Stepper(props: StepperProps) {
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <AppText aria-live="polite" variant="label" align="center" style={styles.value}>
+        <AppText variant="label" align="center" style={styles.value}>
           {formatValue(value)}
         </AppText>
         <IconButton

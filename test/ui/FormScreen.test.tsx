@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { ChipListField } from '@/components/ui/form/ChipListField';
@@ -166,4 +167,32 @@ test('an expired session signs in again and keeps the input', async () => {
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hawks');
+});
+
+test('leaving with a list entry that was typed but not added asks first', async () => {
+  const { user } = await renderWithProviders(<ClubForm />);
+  await user.paste(screen.getByLabelText('E-mails'), 'coach@example.com');
+
+  act(() => router.replace('/other'));
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('leaving after a typed list entry was erased asks nothing', async () => {
+  const { user, getPathname } = await renderWithProviders(<ClubForm />);
+  await user.paste(screen.getByLabelText('E-mails'), 'coach@example.com');
+  await user.clear(screen.getByLabelText('E-mails'));
+
+  act(() => router.replace('/other'));
+
+  expect(getPathname()).toBe('/other');
+});
+
+test('a field’s error is announced to screen readers', async () => {
+  const { user } = await renderWithProviders(<ClubForm />);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await user.press(getSaveButton());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
 });

@@ -1,20 +1,16 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { spacing } from '@/constants/tokens';
+import { useRequiredContext } from '@/contexts/useRequiredContext';
 
 import { Button } from '../Button';
 import { Chip } from '../Chip';
+import { DraftsContext } from './DraftsContext';
 import type { FieldProps } from './FieldFrame';
 import { TextBox } from './TextBox';
-
-/** Commits a field's typed text to the form. Returns false when that text is invalid. */
-export type CommitDraft = () => boolean;
-
-/** The form calls these before it submits, so an entry that was typed but not added is kept. */
-export const DraftCommitsContext = createContext<Set<CommitDraft> | null>(null);
 
 type ChipListFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   TextInputProps & {
@@ -29,10 +25,11 @@ export function ChipListField<Values extends FieldValues, Output>(
 ) {
   const { control, name, itemSchema, addLabel, maxCount, ...textBoxProps } = props;
   const { field, fieldState } = useController({ control, name });
-  const draftCommits = use(DraftCommitsContext);
+  const { draftCommits, setDraftCount } = useRequiredContext(DraftsContext, 'DraftsContext');
   const [draft, setDraft] = useState('');
   const [draftError, setDraftError] = useState<string>();
   const items: string[] = field.value;
+  const hasDraft = draft.trim() !== '';
 
   function commitDraft() {
     const entries = draft.split(/,\s|;/).map((entry) => entry.trim());
@@ -52,9 +49,15 @@ export function ChipListField<Values extends FieldValues, Output>(
   }
 
   useEffect(() => {
-    draftCommits?.add(commitDraft);
-    return () => void draftCommits?.delete(commitDraft);
+    draftCommits.add(commitDraft);
+    return () => void draftCommits.delete(commitDraft);
   });
+
+  useEffect(() => {
+    if (!hasDraft) return;
+    setDraftCount((count) => count + 1);
+    return () => setDraftCount((count) => count - 1);
+  }, [hasDraft, setDraftCount]);
 
   return (
     <View style={styles.field}>

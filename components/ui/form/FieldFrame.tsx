@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { spacing } from '@/constants/tokens';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { AppText } from '../AppText';
 
@@ -18,12 +19,13 @@ type FieldFrameProps = PropsWithChildren<{ label?: string; hint?: string; error?
 
 /** A permanent label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
+  useChangeAnnouncement(error);
   return (
     <View style={styles.frame}>
       {label ? <AppText variant="bodyMedium">{label}</AppText> : null}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="cell" color="red">
+        <AppText role="alert" variant="cell" color="red">
           {error}
         </AppText>
       ) : null}

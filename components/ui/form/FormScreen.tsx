@@ -9,7 +9,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { Screen } from '../Screen';
 import { ScreenFooter } from '../ScreenFooter';
-import { DraftCommitsContext, type CommitDraft } from './ChipListField';
+import { DraftsContext, type CommitDraft } from './DraftsContext';
 import { LeaveGuard } from './LeaveGuard';
 import { SubmitButton } from './SubmitButton';
 
@@ -32,6 +32,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   const { isDirty } = useFormState({ control: form.control });
   const submission = useFormSubmit(form, onSubmit);
   const [draftCommits] = useState(() => new Set<CommitDraft>());
+  const [draftCount, setDraftCount] = useState(0);
 
   function submitForm() {
     const commitResults = [...draftCommits].map((commitDraft) => commitDraft());
@@ -43,10 +44,11 @@ export function FormScreen<Values extends FieldValues, Output>(
     <Screen title={title}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View style={styles.fields}>
-          <DraftCommitsContext value={draftCommits}>{children}</DraftCommitsContext>
+          <DraftsContext value={{ draftCommits, setDraftCount }}>{children}</DraftsContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -54,7 +56,7 @@ export function FormScreen<Values extends FieldValues, Output>(
           <SubmitButton {...submission} label={submitLabel} submit={submitForm} />
         </ScreenFooter>
       </KeyboardStickyView>
-      <LeaveGuard hasUnsavedInput={isDirty && !submission.isSubmitting} />
+      <LeaveGuard hasUnsavedInput={(isDirty || draftCount > 0) && !submission.isSubmitting} />
     </Screen>
   );
 }
