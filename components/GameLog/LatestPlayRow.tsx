@@ -15,7 +15,7 @@ export function LatestPlayRow() {
   const rowCount = useLocalGame((game) => game.logRows.length);
   const [selectedRow, setSelectedRow] = useState<LogRow | null>(null);
   return (
-    <View style={styles.container}>
+    <View role="group" aria-label="Latest play" style={styles.container}>
       {row && <NewRowHighlight rowCount={rowCount} />}
       {row && <LogRowView row={row} hasDetail={false} onPress={setSelectedRow} />}
       <LogRowSheet row={selectedRow} onClose={() => setSelectedRow(null)} />

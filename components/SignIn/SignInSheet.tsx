@@ -7,7 +7,7 @@ type SignInSheetProps = { isOpen: boolean; onClose: () => void; onSignedIn: () =
 
 export function SignInSheet({ isOpen, onClose, onSignedIn }: SignInSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Sign in to Tallyhoop">
+    <Sheet isAppWide isOpen={isOpen} onClose={onClose} title="Sign in to Tallyhoop">
       <AppText variant="bodyLarge" color="textSecondary">
         Follow your teams, get game alerts and keep score. You’ll come right back here.
       </AppText>

@@ -12,15 +12,18 @@ type IconButtonProps = {
   onPress: () => void;
   color?: ColorName;
   disabled?: boolean;
+  /** The width and height of the touch target. */
+  size?: number;
 };
 
-export function IconButton({ icon, label, onPress, color, disabled }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { icon, label, onPress, color, disabled, size = MIN_TOUCH_TARGET } = props;
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, { width: size, height: size }]}
     >
       <Icon name={icon} color={disabled ? 'divider' : color} />
     </Touchable>
@@ -28,10 +31,5 @@ export function IconButton({ icon, label, onPress, color, disabled }: IconButton
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -11,19 +11,32 @@ import {
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 import { createStyles } from '@/contexts/ThemeContext';
 
-type OverlayProps = PropsWithChildren<{ label: string; onDismiss: () => void }>;
+type OverlayProps = PropsWithChildren<{
+  label: string;
+  onDismiss: () => void;
+  /** Can open above an overlay that does not contain it. It may use only app-wide contexts. */
+  isAppWide?: boolean;
+}>;
 type LayersById = Record<string, OverlayProps>;
 type SetLayers = Dispatch<SetStateAction<LayersById>>;
 
 const NestedLayersContext = createContext<SetLayers | null>(null);
+const useOpenModalStore = create<{ setLayers: SetLayers | null }>(() => ({ setLayers: null }));
 
+function omitLayer(layers: LayersById, id: string): LayersById {
+  return Object.fromEntries(Object.entries(layers).filter(([layerId]) => layerId !== id));
+}
+
+// A collapsable view is removed from the native tree, with its onAccessibilityEscape handler.
+// A change of aria-hidden would then also re-attach its children and reset their focus.
 function Layer({ onDismiss, isCovered, children }: OverlayProps & { isCovered: boolean }) {
   const styles = useStyles();
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -31,7 +44,7 @@ function Layer({ onDismiss, isCovered, children }: OverlayProps & { isCovered: b
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
-        <View onAccessibilityEscape={onDismiss} style={styles.content}>
+        <View collapsable={false} onAccessibilityEscape={onDismiss} style={styles.content}>
           {children}
         </View>
       </KeyboardAvoidingView>
@@ -45,6 +58,13 @@ function ModalOverlay(props: OverlayProps) {
   const [nestedLayers, setNestedLayers] = useState<LayersById>({});
   const layers = Object.entries({ base: props, ...nestedLayers });
   const topLayer = Object.values(nestedLayers).at(-1) ?? props;
+
+  useLayoutEffect(() => {
+    if (props.isAppWide) return;
+    useOpenModalStore.setState({ setLayers: setNestedLayers });
+    return () => useOpenModalStore.setState({ setLayers: null });
+  }, [props.isAppWide]);
+
   return (
     <Modal
       transparent
@@ -65,21 +85,22 @@ function ModalOverlay(props: OverlayProps) {
   );
 }
 
-/** Draws in the enclosing modal, because iOS does not reliably dismiss two modals at once. */
+/** Draws in the open modal: iOS presents no sibling of it, nor reliably dismisses two at once. */
 function NestedOverlay({ layer, setLayers }: { layer: OverlayProps; setLayers: SetLayers }) {
   const id = useId();
   useLayoutEffect(() => {
     setLayers((layers) => ({ ...layers, [id]: layer }));
   }, [id, layer, setLayers]);
   useLayoutEffect(() => {
-    return () => setLayers(({ [id]: _removedLayer, ...otherLayers }) => otherLayers);
+    return () => setLayers((layers) => omitLayer(layers, id));
   }, [id, setLayers]);
   return null;
 }
 
 /** A scrim over the whole screen, with a content area that ends above the keyboard. */
 export function Overlay(props: OverlayProps) {
-  const setLayers = use(NestedLayersContext);
+  const setOpenModalLayers = useOpenModalStore((state) => props.isAppWide && state.setLayers);
+  const setLayers = use(NestedLayersContext) ?? setOpenModalLayers;
   if (setLayers) return <NestedOverlay layer={props} setLayers={setLayers} />;
   return <ModalOverlay {...props} />;
 }

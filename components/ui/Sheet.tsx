@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { radius, spacing, TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
@@ -11,7 +12,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 const SHEET_MAX_WIDTH = 640;
-const HANDLE_HEIGHT = 24;
+const HANDLE_HEIGHT = 20;
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
 type SheetProps = PropsWithChildren<{
@@ -25,6 +26,8 @@ type SheetProps = PropsWithChildren<{
   isFullHeight?: boolean;
   /** Turn off when onClose may keep the sheet open, for example to confirm a discard. */
   canSwipeToClose?: boolean;
+  /** For a sheet at the app's root, which may open while another sheet is open. */
+  isAppWide?: boolean;
 }>;
 
 function SheetHandle() {
@@ -44,7 +47,7 @@ function OpenSheet(props: SheetProps) {
   const maxHeight = availableHeight - insets.top - HANDLE_HEIGHT - spacing.xxl;
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
   return (
-    <Overlay label={title} onDismiss={onClose}>
+    <Overlay label={title} onDismiss={onClose} isAppWide={props.isAppWide}>
       <View
         style={styles.column}
         onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
@@ -66,13 +69,18 @@ function OpenSheet(props: SheetProps) {
           <BottomSheetView>
             <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}>
               <View style={styles.header}>
-                <View style={styles.fill}>
+                <View style={styles.titles}>
                   <AppText role="heading" variant="title" numberOfLines={2}>
                     {title}
                   </AppText>
                   {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
                 </View>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  size={CONSOLE_TARGET_SIZE}
+                  onPress={onClose}
+                />
               </View>
               {isFullHeight ? (
                 <View style={[styles.fill, styles.content]}>{props.children}</View>
@@ -113,13 +121,8 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.divider,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+  titles: { flex: 1, paddingVertical: spacing.sm },
   fill: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },

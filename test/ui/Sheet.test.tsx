@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { ConfirmRow } from '@/components/ui/ConfirmRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSession } from '@/contexts/SessionContext';
 import { renderWithProviders } from '@/test/support/render';
 
 async function openDialogInSheet() {
@@ -45,4 +48,47 @@ test('a typed confirmation ignores case and the kind of apostrophe', async () =>
   await user.type(screen.getByLabelText(/to confirm/), "st. mary's");
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+function FollowSheet() {
+  const { requireSignIn } = useSession();
+  const [isOpen, setIsOpen] = useState(true);
+
+  function closeAndSignIn() {
+    setIsOpen(false);
+    requireSignIn();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title="Team" onClose={() => setIsOpen(false)}>
+      <Button label="Follow" onPress={requireSignIn} />
+      <Button label="Close and follow" onPress={closeAndSignIn} />
+    </Sheet>
+  );
+}
+
+test('sign-in opens inside the modal of an open sheet', async () => {
+  const { user } = await renderWithProviders(<FollowSheet />);
+
+  await user.press(screen.getByRole('button', { name: 'Follow' }));
+
+  expect(screen.getByRole('heading', { name: 'Sign in to Tallyhoop' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('signing in returns to the sheet that asked for it', async () => {
+  const { user } = await renderWithProviders(<FollowSheet />);
+  await user.press(screen.getByRole('button', { name: 'Follow' }));
+
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByRole('heading', { name: 'Team' })).toBeOnTheScreen();
+});
+
+test('sign-in still opens when the sheet that asked for it closes', async () => {
+  const { user } = await renderWithProviders(<FollowSheet />);
+
+  await user.press(screen.getByRole('button', { name: 'Close and follow' }));
+
+  expect(screen.getByRole('heading', { name: 'Sign in to Tallyhoop' })).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { MIN_TOUCH_TARGET } from '@/constants/tokens';
+
 const NAME_RULES = [
   'aria-command-name',
   'aria-input-field-name',
@@ -37,7 +39,10 @@ export async function findNameAndContrastViolations(page: Page): Promise<string[
   );
 }
 
-/** Describes each control whose width or height is below `minSize`. A dialog covers the rest. */
+/**
+ * Describes each control of the top dialog, or else of the page, that is smaller than `minSize`.
+ * The rows of a play log record nothing, so the default minimum applies to them in the console too.
+ */
 export async function findSmallTargets(page: Page, minSize: number): Promise<string[]> {
   const dialog = page.getByRole('dialog');
   const scope = (await dialog.count()) > 0 ? dialog : page;
@@ -49,9 +54,13 @@ export async function findSmallTargets(page: Page, minSize: number): Promise<str
       name: element.ariaLabel ?? element.textContent,
       width: element.offsetWidth,
       height: element.offsetHeight,
+      isLogRow: element.closest('[aria-label="Play log"], [aria-label="Latest play"]') !== null,
     })),
   );
   return targets
-    .filter(({ width, height }) => Math.min(width, height) < minSize)
+    .filter(
+      ({ width, height, isLogRow }) =>
+        Math.min(width, height) < (isLogRow ? MIN_TOUCH_TARGET : minSize),
+    )
     .map(({ name, width, height }) => `"${name}" is ${width} by ${height} pt`);
 }
