@@ -4,6 +4,8 @@ import type { ColorName } from '@/constants/colors';
 import { textVariants, type TextVariant } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { getLineCenteringStyle } from './lineCentering';
+
 const MAX_BODY_FONT_SCALE = 2;
 /** Text that is already large scales less, as the system's own titles do. */
 const MAX_DISPLAY_FONT_SCALE = 1.3;
@@ -18,10 +20,11 @@ type AppTextProps = TextProps & {
 export function AppText({ variant = 'body', color = 'text', align, style, ...rest }: AppTextProps) {
   const { colors } = useTheme();
   const isDisplay = textVariants[variant].fontSize >= MIN_DISPLAY_FONT_SIZE;
+  const textStyle = [textVariants[variant], { color: colors[color], textAlign: align }, style];
   return (
     <Text
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
-      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[getLineCenteringStyle(textStyle), textStyle]}
       {...rest}
     />
   );
