@@ -16,9 +16,9 @@ POLLED_ROUTE = "/games/{slug_or_id}/box"
 logger = structlog.get_logger()
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> str:
+def format_exception_without_message(exc_info: ExcInfo) -> str:
     """Give the stack and the type. A message may quote a name, a code or an address."""
-    exception_type, _, stack = exception_info
+    exception_type, _, stack = exc_info
     return f"{''.join(traceback.format_tb(stack))}{exception_type.__name__}"
 
 
