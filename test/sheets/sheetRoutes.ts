@@ -3,7 +3,7 @@ import type { FakeRoutes } from '@/test/support/fakeApi';
 import { buildScorerGame } from '@/test/support/scorerGame';
 import type { Schema } from '@/types/api';
 
-export const GAME = buildScorerGame({ status: 'final', homeScore: 54, awayScore: 52 });
+const GAME = buildScorerGame({ status: 'final', homeScore: 54, awayScore: 52 });
 
 const SHEET_FILE: Schema<'SheetFile'> = {
   id: 'sheet-1',
