@@ -11,6 +11,9 @@ from tallyhoop.text import fold_text
 MAX_ROW_COUNT = 5_000
 MAX_COLUMN_COUNT = 200
 MAX_CELL_LENGTH = 500
+MAX_CELL_COUNT = 100_000
+# A workbook stores a repeated text once, so its size does not bound the text of its cells.
+MAX_CHARACTER_COUNT = 1_000_000
 
 _INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u2060\ufeff]")
 
@@ -50,12 +53,18 @@ class Row:
 def build_rows(records: Iterable[list[str]]) -> list[Row]:
     """Number `records`, clean their cells and drop the empty ones."""
     rows = []
+    cell_count = character_count = 0
     for number, record in enumerate(records, start=1):
+        if not any(record):
+            continue
         row = Row(number, [_clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]])
         if not row.filled_cells:
             continue
-        if number > MAX_ROW_COUNT:
-            raise UnreadableFileError(f"This file is over the limit of {MAX_ROW_COUNT:,} rows.")
+        cell_count += len(row.cells)
+        character_count += sum(map(len, row.cells))
+        _require_within_limit(number, limit=MAX_ROW_COUNT, unit="rows")
+        _require_within_limit(cell_count, limit=MAX_CELL_COUNT, unit="cells")
+        _require_within_limit(character_count, limit=MAX_CHARACTER_COUNT, unit="characters")
         rows.append(row)
     return rows
 
@@ -75,6 +84,11 @@ def find_column(row: Row, headers: Sequence[str | None], names: Iterable[str]) -
     if headers.count(name) > 1:
         raise InvalidRowError(row.number, f"two columns are called “{row.cells[index]}”.")
     return index
+
+
+def _require_within_limit(count: int, *, limit: int, unit: str) -> None:
+    if count > limit:
+        raise UnreadableFileError(f"This file is over the limit of {limit:,} {unit}.")
 
 
 def _clean_cell(cell: str) -> str:

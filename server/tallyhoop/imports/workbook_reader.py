@@ -1,14 +1,12 @@
-"""Reads XLSX workbooks within a bounded amount of memory."""
+"""Reads XLSX workbooks."""
 
 import io
 from collections.abc import Sequence
 from datetime import datetime, time
-from zipfile import ZipFile
 
 from openpyxl import load_workbook
 from openpyxl.cell import Cell, MergedCell
 
-from tallyhoop.body_limit import MEGABYTE
 from tallyhoop.imports.table import (
     MAX_COLUMN_COUNT,
     MAX_ROW_COUNT,
@@ -16,15 +14,15 @@ from tallyhoop.imports.table import (
     UnreadableFileError,
     build_rows,
 )
+from tallyhoop.imports.workbook_limits import check_workbook_limits
 
-MAX_EXPANDED_MEGABYTES = 8
 MAX_SHEET_COUNT = 10
 
 
 def read_workbook_sheets(content: bytes) -> list[list[Row]]:
     """Return the rows of each visible sheet, beginning with the one that was open when saved."""
     try:
-        _check_expanded_size(content)
+        check_workbook_limits(content)
         return _read_sheets(content)
     except UnreadableFileError:
         raise
@@ -32,17 +30,6 @@ def read_workbook_sheets(content: bytes) -> list[list[Row]]:
         # openpyxl has no common base class: a damaged part raises whatever its parser does.
         message = "This spreadsheet can't be opened. Save it as XLSX or CSV and try again."
         raise UnreadableFileError(message) from error
-
-
-def _check_expanded_size(content: bytes) -> None:
-    # ZipFile never reads past a member's declared size, so the declaration can be trusted.
-    with ZipFile(io.BytesIO(content)) as archive:
-        expanded_size = sum(member.file_size for member in archive.infolist())
-    if expanded_size > MAX_EXPANDED_MEGABYTES * MEGABYTE:
-        raise UnreadableFileError(
-            f"This spreadsheet is over the limit of {MAX_EXPANDED_MEGABYTES} MB when opened."
-            " Copy the rows into a new one."
-        )
 
 
 def _read_sheets(content: bytes) -> list[list[Row]]:

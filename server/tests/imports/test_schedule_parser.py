@@ -80,6 +80,8 @@ def test_date_with_two_readings_inside_the_event_is_named():
     [
         ("1/11/2027,9 AM,1,Owls,Foxes", "is outside the event"),
         ("soon,9 AM,1,Owls,Foxes", "isn't a date"),
+        (f"Jan 9{' on' * 20},9 AM,1,Owls,Foxes", "isn't a date"),
+        (f"{'9' * 30}h,9 AM,1,Owls,Foxes", "isn't a date"),
         ("1/9,TBD,1,Owls,Foxes", "isn't a time"),
         ("1/9,2:30,1,Owls,Foxes", "Add AM or PM"),
         ("1/9,9 AM,1,Owls,", "the Away column is empty"),

@@ -12,7 +12,8 @@ _LIST_NUMBER = re.compile(r"^([0-9]+)[.)] +")
 _NUMBER = r"\(?(?:#|no\.?)? ?(?P<jersey>[0-9]+)\)?"
 _SEPARATOR = r"[ .,:–—-]+"
 _JERSEY_FIRST = re.compile(rf"{_NUMBER}{_SEPARATOR}(?P<name>.+)", re.IGNORECASE)
-_JERSEY_LAST = re.compile(rf"(?P<name>.+?)[ ,:–—-]+{_NUMBER}", re.IGNORECASE)
+# The name cannot end in a separator, or a long run of them would take quadratic time.
+_JERSEY_LAST = re.compile(rf"(?P<name>.*?[^ ,:–—-])[ ,:–—-]+{_NUMBER}", re.IGNORECASE)
 
 
 def split_lines(rows: list[Row]) -> list[Row]:

@@ -11,7 +11,7 @@ from tallyhoop.text import fold_text
 
 
 class CourtMatcher:
-    """Reads "2", "#2" and "court 2" as one court, and collects the courts that are new."""
+    """Reads "2", "2.0", "#2" and "court 2" as one court, and collects the courts that are new."""
 
     def __init__(self, event_courts: Iterable[str]) -> None:
         self._courts_by_key = {_get_court_key(court): court for court in event_courts}
@@ -52,4 +52,4 @@ class TeamMatcher:
 
 
 def _get_court_key(court: str) -> str:
-    return fold_text(court).removeprefix("court").strip(" #")
+    return fold_text(court).removeprefix("court").removesuffix(".0").strip(" #")

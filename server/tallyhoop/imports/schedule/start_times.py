@@ -19,6 +19,8 @@ _TRAILING_TIME = re.compile(
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 # An unmarked hour up to this one is an afternoon game in a 12-hour schedule.
 _LAST_AMBIGUOUS_HOUR = 7
+# "Wednesday, September 30th, 2027" fits. dateutil is slow on long text.
+_MAX_DATE_LENGTH = 40
 
 
 def split_date_time(cell: str) -> tuple[str, str]:
@@ -61,6 +63,8 @@ def parse_time(row: Row, text: str, *, is_24_hour_schedule: bool) -> time:
 
 
 def _list_readings(text: str, first_day: date, last_day: date) -> set[date]:
+    if len(text) > _MAX_DATE_LENGTH:
+        return set()
     if re.fullmatch(r"[0-9]{5}", text):
         return {_SPREADSHEET_EPOCH + timedelta(days=int(text))}
     # dateutil would also swap the month and day of a date that starts with its year.
@@ -70,10 +74,14 @@ def _list_readings(text: str, first_day: date, last_day: date) -> set[date]:
     try:
         return {
             parser.parse(
-                text, default=datetime.combine(default, time.min), dayfirst=is_day_first
+                text,
+                default=datetime.combine(default, time.min),
+                dayfirst=is_day_first,
+                ignoretz=True,
             ).date()
             for default in defaults
             for is_day_first in day_first_options
         }
-    except (parser.ParserError, OverflowError):
+    # dateutil lets the overflow of a huge number through.
+    except (parser.ParserError, ArithmeticError):
         return set()
