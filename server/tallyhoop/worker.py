@@ -8,7 +8,7 @@ from celery import Celery
 from kombu import Queue
 
 from tallyhoop.alerts.push import PushGateway
-from tallyhoop.alerts.tasks import deliver_game_alerts
+from tallyhoop.alerts.tasks import check_close_finish, deliver_game_alerts
 from tallyhoop.database import Database
 from tallyhoop.jobs import service
 from tallyhoop.jobs.broker import (
@@ -30,6 +30,7 @@ def build_job_handlers(
     settings: WorkerSettings, *, push_gateway: PushGateway
 ) -> Mapping[JobKind, service.JobHandler]:
     return {
+        JobKind.CHECK_CLOSE_FINISH: check_close_finish,
         JobKind.DELIVER_GAME_ALERTS: partial(deliver_game_alerts, push_gateway=push_gateway),
         JobKind.BUILD_STAT_SHEET: partial(build_stat_sheet, settings=settings),
         JobKind.MAIL_STAT_SHEET: partial(mail_stat_sheet, settings=settings),

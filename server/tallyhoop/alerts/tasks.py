@@ -1,4 +1,4 @@
-"""The job that turns a game's alerts into each follower's alerts and pushes."""
+"""The jobs that watch a running clock, and that turn a game's alerts into each follower's."""
 
 from uuid import UUID
 
@@ -9,13 +9,22 @@ from sqlalchemy.orm import Session
 from tallyhoop.alerts.messages import build_alert_message
 from tallyhoop.alerts.models import AlertKind, GameAlert, PushStatus, PushToken, UserAlert
 from tallyhoop.alerts.push import PushGateway
+from tallyhoop.alerts.triggers import record_close_finish_by_clock
 from tallyhoop.follows.access import is_covered_by_follow
 from tallyhoop.follows.models import Follow
 from tallyhoop.games.models import Game
 from tallyhoop.games.summary import load_game_relationships
+from tallyhoop.live.service import lock_game
 from tallyhoop.orm import get_current_time
 
 logger = structlog.get_logger()
+
+
+def check_close_finish(session: Session, game_id: UUID) -> None:
+    """Due when a running clock reaches a close finish. It may have been stopped since."""
+    lock_game(session, game_id=game_id)
+    if game := session.get(Game, game_id):
+        record_close_finish_by_clock(session, game=game)
 
 
 def deliver_game_alerts(session: Session, game_id: UUID, *, push_gateway: PushGateway) -> None:

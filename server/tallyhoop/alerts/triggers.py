@@ -1,6 +1,6 @@
 """The alert rules. Scoring calls these in the transaction that locks and updates the game.
 
-They run no query unless a rule matches, and they never look at followers.
+They run no query unless a rule matches or is about to, and they never look at followers.
 """
 
 from collections.abc import Sequence
@@ -39,8 +39,21 @@ def record_play_alerts(
 
 def record_clock_alerts(session: Session, *, game: Game) -> None:
     """Call after the game's clock is updated."""
-    period, clock_sec, device_ts = game.clock_period, game.clock_sec, game.clock_device_ts
-    if device_ts and _is_close_finish(game, period=period, clock_sec=clock_sec, at=device_ts):
+    start_time = _get_close_finish_start(game)
+    now = get_current_time()
+    if start_time is not None and start_time > now:
+        delay = start_time - now
+        schedule_job(session, kind=JobKind.CHECK_CLOSE_FINISH, subject_id=game.id, delay=delay)
+    else:
+        record_close_finish_by_clock(session, game=game)
+
+
+def record_close_finish_by_clock(session: Session, *, game: Game) -> None:
+    start_time = _get_close_finish_start(game)
+    if start_time is None or start_time > get_current_time():
+        return
+    period, clock_sec = game.clock_period, min(game.clock_sec, CLOSE_FINISH_SECONDS)
+    if _is_close_finish(game, period=period, clock_sec=clock_sec, at=start_time):
         _record_alert(session, game, AlertKind.CLOSE, period=period, clock_sec=clock_sec)
 
 
@@ -54,6 +67,16 @@ def record_final_alert(session: Session, *, game: Game, plays: Sequence[LogEntry
     )
     period = max((play.period for play in plays), default=None)
     _record_alert(session, game, AlertKind.FINAL, period=period, is_buzzer=is_buzzer)
+
+
+def _get_close_finish_start(game: Game) -> datetime | None:
+    """Return when the clock, as last written, is first within `CLOSE_FINISH_SECONDS` of the end."""
+    if game.clock_device_ts is None or game.clock_period < game.periods:
+        return None
+    excess_seconds = max(0, game.clock_sec - CLOSE_FINISH_SECONDS)
+    if excess_seconds and not game.clock_is_running:
+        return None
+    return game.clock_device_ts + timedelta(seconds=excess_seconds)
 
 
 def _is_close_finish(game: Game, *, period: int, clock_sec: int, at: datetime) -> bool:

@@ -8,6 +8,7 @@ from tallyhoop.orm import Base, PrimaryKey
 
 
 class JobKind(StrEnum):
+    CHECK_CLOSE_FINISH = "check_close_finish"
     DELIVER_GAME_ALERTS = "deliver_game_alerts"
     BUILD_STAT_SHEET = "build_stat_sheet"
     MAIL_STAT_SHEET = "mail_stat_sheet"

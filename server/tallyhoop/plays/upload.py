@@ -59,7 +59,7 @@ def upload_batch(session: Session, *, game: Game, user: User, batch: PlayBatch) 
         publish_change(session, game=game, plays=plays, roster=locked.roster)
         if review.accepted_plays:
             record_play_alerts(session, game=game, plays=plays, is_tip_off=was_scheduled)
-        else:
+        if is_state_changed:
             record_clock_alerts(session, game=game)
     if sender_id is not None:
         record_device_sync(session, game_id=game.id, device_id=sender_id, user=user)

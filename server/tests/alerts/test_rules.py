@@ -1,6 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+import time_machine
 
 
 def build_lead(device, team, *, margin):
@@ -59,6 +60,29 @@ def test_clock_update_can_start_a_close_finish(device, team, worker, deliver_pus
     assert worker.push_gateway.pushes[-1].body == (
         "River City Storm 0, Northside Hawks 2 with 1:42 left in the 4th quarter."
     )
+
+
+@pytest.fixture
+def running_clock(device, team, follower):
+    """A 2-0 game whose clock runs from 2:30 in the last period."""
+    basket = device.build_play("fg2_made", team=team, period=4, clock_sec=150)
+    device.upload(basket, clock=device.build_clock(period=4, clock_sec=150, is_running=True))
+
+
+def test_running_clock_starts_a_close_finish_at_two_minutes(running_clock, deliver_pushes):
+    assert deliver_pushes() == ["Tip-off"]
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(seconds=31)):
+        assert deliver_pushes() == ["Tip-off", "Close finish"]
+
+
+def test_clock_that_stops_before_two_minutes_starts_no_close_finish(
+    running_clock, device, deliver_pushes
+):
+    device.upload(clock=device.build_clock(period=4, clock_sec=140))
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(seconds=31)):
+        assert deliver_pushes() == ["Tip-off"]
 
 
 def test_backlog_with_the_end_of_the_game_sends_no_close_finish(device, team, deliver_pushes):
