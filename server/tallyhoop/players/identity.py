@@ -56,9 +56,13 @@ def preview_public_name(player: Player, mode: PrivacyMode) -> str:
     return _format_name(player, mode, player.jersey, show_full_name=False)
 
 
+def format_jersey_name(jersey: str) -> str:
+    return f"#{jersey}" if jersey else ANONYMOUS_NAME
+
+
 def _format_name(player: Player, mode: PrivacyMode, jersey: str, *, show_full_name: bool) -> str:
     if mode is not PrivacyMode.DEFAULT or not player.first_name:
-        return f"#{jersey}" if jersey else ANONYMOUS_NAME
+        return format_jersey_name(jersey)
     if show_full_name:
         return f"{player.first_name} {player.last_name}".strip()
     initial = next((character for character in player.last_name if character.isalpha()), None)

@@ -96,6 +96,23 @@ def test_name_prints_as_it_was_typed(factory, team, device, download_pdf, last_n
     assert f"Maya {last_name}" in extract_pdf_text(download_pdf())
 
 
+def test_player_name_outside_the_fonts_prints_as_the_jersey(factory, team, device, download_pdf):
+    device.record("fg2_made", factory.create_player(team, first_name="明", last_name="姚"))
+
+    assert " 12 #12 2 1-1" in extract_pdf_text(download_pdf())
+
+
+@pytest.mark.parametrize(("name", "expected_name"), [("北京 14U", "Home"), ("Hawks 🏀", "Hawks")])
+def test_team_name_outside_the_fonts_stays_readable(
+    factory, team, device, download_pdf, name, expected_name
+):
+    team.name = name
+    factory.save(team)
+    device.record("fg2_made", team=team)
+
+    assert f"Storm 0 0 {expected_name} 2 2" in extract_pdf_text(download_pdf())
+
+
 def test_line_score_has_a_column_for_each_overtime(device, player, download_pdf):
     device.record("fg2_made", player, period=6, clock_sec=10)
 

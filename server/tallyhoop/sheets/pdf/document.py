@@ -12,6 +12,7 @@ from tallyhoop.sheets.pdf import style
 from tallyhoop.sheets.pdf.box_score import GLOSSARY, build_box_score
 from tallyhoop.sheets.pdf.lineups import build_lineup_section
 from tallyhoop.sheets.pdf.marks import draw_brand_mark
+from tallyhoop.sheets.pdf.printable_names import replace_unprintable_names
 from tallyhoop.sheets.pdf.shots import build_shot_section
 from tallyhoop.sheets.pdf.summary import build_summary
 
@@ -47,7 +48,7 @@ def render_sheet(content: SheetContent) -> bytes:
         initialFontName=style.REGULAR_FONT,
     )
     with _RENDER_LOCK:
-        document.build(_build_flowables(content))
+        document.build(_build_flowables(replace_unprintable_names(content)))
     return output.getvalue()
 
 

@@ -17,8 +17,12 @@ from reportlab.platypus import Flowable, Paragraph, Spacer, Table
 REGULAR_FONT = "Roboto-Regular"
 BOLD_FONT = "Roboto-Bold"
 DISPLAY_FONT = "Oswald-Medium"
-for font_name in (REGULAR_FONT, BOLD_FONT, DISPLAY_FONT):
-    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
+_FONTS = {
+    font_name: TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf")
+    for font_name in (REGULAR_FONT, BOLD_FONT, DISPLAY_FONT)
+}
+for font in _FONTS.values():
+    registerFont(font)
 
 PAGE_SIZE = LETTER
 PAGE_MARGIN = 36
@@ -42,6 +46,10 @@ SUBHEADING = ParagraphStyle("subheading", HEADING, fontSize=10.5, leading=14)
 RIGHT_HEADING = ParagraphStyle("right_heading", HEADING, alignment=TA_RIGHT)
 
 TableCommand = tuple[Any, ...]
+
+
+def has_glyph(font_name: str, character: str) -> bool:
+    return ord(character) in _FONTS[font_name].face.charToGlyph
 
 
 def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
