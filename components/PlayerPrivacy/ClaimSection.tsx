@@ -30,13 +30,15 @@ export function ClaimSection({ title, initialCode, onClaimed }: ClaimSectionProp
         initialCode={initialCode}
         onSubmit={claimPlayer}
       />
-      <ListGroup>
-        <ListRow
-          icon="help-circle-outline"
-          title="Don’t have a code?"
-          description="Ask your coach or club director. It’s in the team’s roster, under your player’s name. They can also hide your player for you right away."
-        />
-      </ListGroup>
+      {!initialCode && (
+        <ListGroup>
+          <ListRow
+            icon="help-circle-outline"
+            title="Don’t have a code?"
+            description="Ask your coach or club director. It’s in the team’s roster, under your player’s name. They can also hide your player for you right away."
+          />
+        </ListGroup>
+      )}
     </Section>
   );
 }

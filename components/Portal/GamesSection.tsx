@@ -8,7 +8,7 @@ import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
 import { AssignedGames } from './AssignedGames';
 import { ManagedGameList } from './ManagedGameList';
 
-type GamesSectionProps = { organizationId: string; teamId: string | undefined };
+type GamesSectionProps = { organizationId: string; teamId?: string };
 
 export function GamesSection({ organizationId, teamId }: GamesSectionProps) {
   const games = useManagedGames(organizationId, { teamId });

@@ -7,6 +7,7 @@ import type { Schema } from '@/types/api';
 import { formatCount } from '@/utils/formatCount';
 
 import { ScorerCodeRow } from './ScorerCodeRow';
+import { StatSheetsRow } from './StatSheetsRow';
 
 type OrganizationSectionProps = { organization: Schema<'OrganizationRecord'> };
 
@@ -27,12 +28,7 @@ export function OrganizationSection({ organization }: OrganizationSectionProps) 
           title="Add a team"
           onPress={() => router.push(`/teams/new?organizationId=${id}`)}
         />
-        <ListRow
-          icon="document-text-outline"
-          title="Stat sheets"
-          description="A PDF for every final game"
-          onPress={() => router.push('/sheets')}
-        />
+        <StatSheetsRow />
         <ScorerCodeRow />
       </ListGroup>
     </Section>

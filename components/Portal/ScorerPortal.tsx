@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { Columns } from '@/components/Browse/Columns';
 import { SignInButton } from '@/components/SignIn/SignInButton';
-import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +10,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateView } from '@/components/ui/StateView';
-import { FORM_MAX_WIDTH } from '@/constants/tokens';
+import { CONTENT_MAX_WIDTH, FORM_MAX_WIDTH } from '@/constants/tokens';
 import { useSession } from '@/contexts/SessionContext';
 import { useOrganizations } from '@/hooks/Manage/useOrganizations';
 import { usePortalRefresh } from '@/hooks/Manage/usePortalRefresh';
@@ -19,19 +18,27 @@ import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
 
 import { AssignedGames } from './AssignedGames';
 import { ScorerCodeRow } from './ScorerCodeRow';
+import { StatSheetsRow } from './StatSheetsRow';
 
 const openOrganizationForm = () => router.push('/organizations/new');
 
 function WelcomeState() {
   return (
-    <StateView
-      icon="basketball-outline"
-      title="Put your games online"
-      message="Create your club or school, add a team and score your first game in about three minutes."
-      action={{ label: 'Create a club or school', onPress: openOrganizationForm }}
-    >
-      <Button variant="text" label="Enter a scorer code" onPress={() => router.push('/join')} />
-    </StateView>
+    <>
+      {' '}
+      <StateView
+        icon="basketball-outline"
+        title="Put your games online"
+        message="Create your club or school, add a team and score your first game in about three minutes."
+        action={{ label: 'Create a club or school', onPress: openOrganizationForm }}
+      />
+      <Section title="Helping a team?">
+        <ListGroup>
+          <ScorerCodeRow />
+          <StatSheetsRow />
+        </ListGroup>
+      </Section>
+    </>
   );
 }
 
@@ -57,7 +64,10 @@ export function ScorerPortal() {
     );
   }
   return (
-    <ScreenScrollView onRefresh={refreshPortal}>
+    <ScreenScrollView
+      maxWidth={games.length > 0 ? CONTENT_MAX_WIDTH : FORM_MAX_WIDTH}
+      onRefresh={refreshPortal}
+    >
       {games.length > 0 ? (
         <Columns>
           <AssignedGames games={games} />
@@ -71,6 +81,7 @@ export function ScorerPortal() {
             )}
             <ListGroup>
               <ScorerCodeRow />
+              <StatSheetsRow />
               <ListRow
                 icon="add-circle-outline"
                 title="Create a club or school"

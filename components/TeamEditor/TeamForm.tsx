@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -18,9 +19,11 @@ type TeamFormProps = {
   /** Absent while the team is being created. */
   team?: Schema<'TeamRecord'>;
   initialValues: TeamFormValues;
+  /** Shown above the fields. */
+  notice?: ReactNode;
 };
 
-export function TeamForm({ organizationId, team, initialValues }: TeamFormProps) {
+export function TeamForm({ organizationId, team, initialValues, notice }: TeamFormProps) {
   const { saveTeam, hasLogoFailed } = useSaveTeam(organizationId, team);
   const form = useForm({
     resolver: zodResolver(teamFormSchema),
@@ -46,6 +49,7 @@ export function TeamForm({ organizationId, team, initialValues }: TeamFormProps)
       onSubmit={submitTeam}
       submitLabel={hasLogoFailed ? 'Try again' : saveLabel}
     >
+      {notice}
       <TeamFields control={form.control} />
       {team && <InviteCodeSection team={team} />}
       {team && <TeamActions team={team} form={form} />}

@@ -82,3 +82,51 @@ test('the switcher shows the chosen team', async () => {
 
   expect(await screen.findByText('9 players on the roster')).toBeOnTheScreen();
 });
+
+test('a coach without a club reaches their stat sheets', async () => {
+  const { user, getPathname } = await renderPortal({
+    'GET /manage/organizations': buildPage([]),
+    'GET /me/games': buildPage([]),
+  });
+
+  await user.press(await screen.findByRole('button', { name: /^Stat sheets/ }));
+
+  expect(getPathname()).toBe('/sheets');
+});
+
+test('a final game is not listed among the games to score', async () => {
+  const server = new FakeScoringServer({ status: 'final' });
+  await renderPortal({ ...server.routes, 'GET /manage/organizations': buildPage([]) });
+
+  expect(await screen.findByText('Finished games')).toBeOnTheScreen();
+  expect(screen.queryByText('Your games to score')).not.toBeOnTheScreen();
+});
+
+describe('section order', () => {
+  function getHeadings(pattern: RegExp) {
+    return screen.getAllByRole('heading', { name: pattern }).map(({ props }) => props.children);
+  }
+
+  test.each([
+    [false, ['Team setup', 'Games']],
+    [true, ['Games', 'Team setup']],
+  ])('a team with a roster and checklist.game %s shows %j', async (game, expectedHeadings) => {
+    const checklist = { logo: false, social: false, roster: true, game, scorer: false };
+    await renderPortal(buildOperatorRoutes([buildTeam({ checklist })]));
+    await screen.findByText('Team setup');
+
+    expect(getHeadings(/^(Team setup|Games)$/)).toEqual(expectedHeadings);
+  });
+
+  test('an organization with an event shows events before teams', async () => {
+    const dates = { startDate: '2027-01-16', endDate: '2027-01-17' };
+    const event = { id: 'classic', name: 'Winter Classic', courts: [], ...dates };
+    await renderPortal({
+      ...buildOperatorRoutes([]),
+      'GET /manage/organizations/club/events': buildPage([event]),
+    });
+    await screen.findByText('Winter Classic');
+
+    expect(getHeadings(/^(Teams|Events)$/)).toEqual(['Events', 'Teams']);
+  });
+});

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { PlayerPrivacyScreen } from '@/components/PlayerPrivacy/PlayerPrivacyScreen';
 import type { FakeRoutes } from '@/test/support/fakeApi';
-import { renderWithProviders } from '@/test/support/render';
+import { renderApp, renderWithProviders } from '@/test/support/render';
 import type { Schema } from '@/types/api';
 
 import { buildPage, buildPlayer, buildTeam } from './records';
@@ -24,6 +24,15 @@ test('without a claimed player it says how to get a code', async () => {
   await renderScreen([]);
 
   expect(await screen.findByText(/Ask your coach or club director/)).toBeOnTheScreen();
+});
+
+test('a claim link does not explain how to get a code', async () => {
+  const routes = { 'GET /me/players': buildPage([]) };
+  await renderApp('/claim/MNPQRSTVWX', { isSignedIn: true, routes });
+
+  await screen.findByLabelText('Claim code');
+
+  expect(screen.queryByText('Don’t have a code?')).not.toBeOnTheScreen();
 });
 
 test('an unknown code is reported at its field', async () => {

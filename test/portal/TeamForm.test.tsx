@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { TeamForm } from '@/components/TeamEditor/TeamForm';
 import { getTeamFormValues } from '@/schemas/team';
 import type { Services } from '@/services/types';
-import { renderWithProviders } from '@/test/support/render';
+import { renderApp, renderWithProviders } from '@/test/support/render';
 
-import { buildTeam } from './records';
+import { buildOperatorRoutes, buildTeam } from './records';
 
 const PICKED_LOGO = { uri: 'file:///logo.png', name: 'logo.png', mimeType: 'image/png' };
 
@@ -89,4 +89,15 @@ test('a retry after a failed upload sends the kept logo and creates no second te
   await waitFor(() => expect(getPathname()).toBe('/manage'));
   expect(findRequests('POST /teams/hawks/logo')).toHaveLength(2);
   expect(findRequests('POST /teams')).toHaveLength(1);
+});
+
+test('an organization without teams can create an event in place of its first team', async () => {
+  const { user, getPathname } = await renderApp('/teams/new?organizationId=club', {
+    isSignedIn: true,
+    routes: buildOperatorRoutes([]),
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'New event' }));
+
+  expect(getPathname()).toBe('/events/new');
 });
