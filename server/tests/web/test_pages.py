@@ -78,5 +78,10 @@ def test_link_to_something_deleted_says_so(client, path):
     assert "is no longer available</h1>" in response.text
 
 
-def test_code_page_shows_the_code(client):
-    assert ">7KQ2MX9PTD<" in client.get("/claim/7kq2m-x9ptd").text
+@pytest.mark.parametrize("prefix", ["claim", "join"])
+def test_code_page_groups_the_code_as_the_app_does(client, prefix):
+    assert ">7KQ2M-X9PTD<" in client.get(f"/{prefix}/7kq2mx9ptd").text
+
+
+def test_event_page_shows_a_scheduled_start_time_once(load_pages):
+    assert len(re.findall(r"\d:\d\d [AP]M", load_pages()[1])) == 1

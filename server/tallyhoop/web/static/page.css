@@ -306,7 +306,7 @@ tfoot * {
 
 .game {
   display: grid;
-  grid-template-columns: 1fr 96px;
+  grid-template-columns: 1fr 104px;
   align-items: center;
   gap: 6px 12px;
   margin-top: 12px;

@@ -16,7 +16,7 @@
 {%- endmacro %}
 
 {% macro game_card(game, caption) -%}
-<a class="game" href="/g/{{ game.share_slug }}"><small>{{ caption }}</small>
+<a class="game" href="/g/{{ game.share_slug }}"><small>{{ caption or "" }}</small>
 {% for team, score, other_score in [(game.away_team, game.away_score, game.home_score), (game.home_team, game.home_score, game.away_score)] %}
 <p{% if game.status == "final" and score < other_score %} class="secondary"{% endif %}>{{ badge(team) }}{{ team.name }}{% if game.status != "scheduled" %}<b class="points">{{ score }}</b>{% endif %}</p>
 {% endfor %}

@@ -17,7 +17,7 @@
 {% for court in (event.courts + event.games | map(attribute="court") | list) | unique(case_sensitive=true) %}
 {% for game in event.games if game.court == court %}
 {% if loop.first %}<h2>{{ court or "Games" }}</h2>{% endif %}
-{{ game_card(game, game | format_start_time) }}
+{{ game_card(game, game | format_start_time if game.status != "scheduled") }}
 {% endfor %}
 {% endfor %}
 {% if not event.games %}
