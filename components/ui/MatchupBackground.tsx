@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { addAlpha } from '@/utils/teamColors';
@@ -11,8 +12,19 @@ export function MatchupBackground({ awayColor, homeColor }: MatchupBackgroundPro
   const { teamShade } = useTheme().colors;
   return (
     <View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor: awayColor }]}>
-      <View style={[styles.homeHalf, { backgroundColor: homeColor }]} />
-      <View style={[styles.homeEdge, { backgroundColor: homeColor }]} />
+      <View style={styles.half} />
+      <View style={styles.diagonal}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 100"
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
+          <Polygon points="0,100 94,0 100,0 100,100" fill={homeColor} />
+        </Svg>
+      </View>
+      <View style={[styles.half, { backgroundColor: homeColor }]} />
       <LinearGradient
         colors={[addAlpha(teamShade, 0.4), addAlpha(teamShade, 0)]}
         style={StyleSheet.absoluteFill}
@@ -22,17 +34,8 @@ export function MatchupBackground({ awayColor, homeColor }: MatchupBackgroundPro
 }
 
 const styles = StyleSheet.create({
-  background: { overflow: 'hidden', pointerEvents: 'none' },
-  // Rotated rather than skewed, because Android does not support skewX.
-  homeHalf: {
-    position: 'absolute',
-    top: '-300%',
-    bottom: '-300%',
-    left: '50%',
-    width: '100%',
-    transformOrigin: 'left center',
-    transform: [{ rotate: '18deg' }],
-  },
-  // In a wide, low header the rotated half does not reach the far corner.
-  homeEdge: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '30%' },
+  background: { flexDirection: 'row', pointerEvents: 'none' },
+  half: { flex: 1 },
+  // The negative margin overlaps the home half, so that rounding leaves no seam between them.
+  diagonal: { height: '100%', aspectRatio: 1 / 3, marginRight: -1 },
 });
