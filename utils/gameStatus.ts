@@ -28,7 +28,7 @@ function getIdleMs(game: Game, nowMs: number): number {
   return game.lastActivityAt ? nowMs - Date.parse(game.lastActivityAt) : 0;
 }
 
-export function getGamePhase(game: Game, nowMs: number): GamePhase {
+function getGamePhase(game: Game, nowMs: number): GamePhase {
   if (game.status !== 'live') return game.status;
   if (getIdleMs(game, nowMs) > INACTIVITY_TIMEOUT_MS) return 'inactive';
   return game.isPeriodBreak ? 'break' : 'live';

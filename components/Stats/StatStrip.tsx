@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/constants/colors';
 import { createStyles } from '@/contexts/ThemeContext';
 
-export type StripStat = {
+type StripStat = {
   label: string;
   value: string;
   /** Read out instead of an abbreviated `label`. */
