@@ -63,14 +63,29 @@ function OpponentFields({ control, side, onChoose }: OpponentFieldsProps) {
 export function SideField({ control, side, options, game }: SideFieldProps) {
   const [isPicking, setIsPicking] = useState(false);
   const { field, fieldState } = useController({ control, name: `${side}TeamId` });
+  const { field: nameField } = useController({ control, name: `${side}Opponent.name` });
+  const { field: jerseysField } = useController({ control, name: `${side}Opponent.jerseys` });
+  const eventId = useWatch({ control, name: 'eventId' });
   const otherTeamId = useWatch({ control, name: `${getOppositeSide(side)}TeamId` });
   const label = `${SIDE_NAMES[side]} team`;
   const isLocked = game?.status === 'live';
+  const savedTeams = game ? [game.homeTeam, game.awayTeam] : [];
   // A team that was deleted or whose invitation was revoked is known only from the game.
-  const knownTeams = [...options.teams, ...(game ? [game.homeTeam, game.awayTeam] : [])];
+  const knownTeams = [...options.teams, ...savedTeams];
   const team = isLocked ? getTeam(game, side) : knownTeams.find(({ id }) => id === field.value);
   const error = fieldState.error?.message;
   const openPicker = () => setIsPicking(true);
+
+  function selectTeam(teamId: string | null) {
+    setIsPicking(false);
+    field.onChange(teamId);
+  }
+
+  function selectOpponent(name: string) {
+    nameField.onChange(name);
+    jerseysField.onChange('');
+    selectTeam(null);
+  }
 
   return (
     <>
@@ -86,13 +101,13 @@ export function SideField({ control, side, options, game }: SideFieldProps) {
         title={label}
         isOpen={isPicking}
         options={options}
+        eventId={eventId}
+        savedTeamIds={savedTeams.map(({ id }) => id)}
         selectedTeamId={field.value}
         excludedTeamId={otherTeamId}
         onClose={() => setIsPicking(false)}
-        onSelect={(teamId) => {
-          setIsPicking(false);
-          field.onChange(teamId);
-        }}
+        onSelect={selectTeam}
+        onSelectOpponent={selectOpponent}
       />
     </>
   );

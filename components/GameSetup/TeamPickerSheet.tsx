@@ -10,15 +10,20 @@ import type { GameSetupOptions } from '@/hooks/GameSetup/useGameSetupOptions';
 import type { Schema } from '@/types/api';
 import { getTeamCaption } from '@/utils/teamCaption';
 
+import { EventOpponentList } from './EventOpponentList';
 import { InviteCodeForm } from './InviteCodeForm';
 
 type TeamPickerProps = {
   options: GameSetupOptions;
+  eventId: string | null;
+  /** The teams of the game as it is stored. */
+  savedTeamIds: string[];
   selectedTeamId: string | null;
   /** The other side's team, which cannot be chosen again. */
   excludedTeamId: string | null;
   /** Receives null for an opponent whose name will be typed. */
   onSelect: (teamId: string | null) => void;
+  onSelectOpponent: (name: string) => void;
 };
 
 type TeamGroupProps = TeamPickerProps & { title: string; teams: Schema<'SchedulableTeam'>[] };
@@ -48,7 +53,8 @@ function TeamGroup({ title, teams, selectedTeamId, onSelect }: TeamGroupProps) {
 }
 
 function TeamPicker(props: TeamPickerProps) {
-  const { options, excludedTeamId, onSelect } = props;
+  const { options, eventId, savedTeamIds, excludedTeamId, onSelect, onSelectOpponent } = props;
+  const event = options.events.find(({ id }) => id === eventId);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const listTeams = (source: Schema<'TeamSource'>) =>
     options.teams.filter((team) => team.source === source && team.id !== excludedTeamId);
@@ -82,6 +88,13 @@ function TeamPicker(props: TeamPickerProps) {
       </ListGroup>
       <TeamGroup {...props} title="Your teams" teams={listTeams('own')} />
       <TeamGroup {...props} title="Invited teams" teams={listTeams('invited')} />
+      {event && (
+        <EventOpponentList
+          eventSlug={event.slug}
+          excludedTeamIds={savedTeamIds}
+          onSelect={onSelectOpponent}
+        />
+      )}
     </>
   );
 }

@@ -22,6 +22,6 @@ export function useManagedGames(
     initialPageParam: 0,
     getNextPageParam: (lastPage) => lastPage.nextOffset,
     select: ({ pages }) => mergePages(pages),
-    meta: { persist: true },
+    meta: { persist: !filter.teamName },
   });
 }

@@ -7,7 +7,7 @@ import { fetchAllPages } from './pagination';
 type Organization = Schema<'OrganizationRecord'>;
 type OrganizationFields = Schema<'OrganizationFields'>;
 
-export type ManagedGameFilter = { teamId?: string; eventId?: string };
+export type ManagedGameFilter = { teamId?: string; eventId?: string; teamName?: string };
 
 export function fetchOrganizations(api: AxiosInstance) {
   return fetchAllPages<Organization>(api, '/manage/organizations');

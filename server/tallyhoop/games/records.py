@@ -22,6 +22,7 @@ from tallyhoop.players.service import select_roster
 from tallyhoop.plays.roster import get_jersey_sort_key
 from tallyhoop.schemas import Page
 from tallyhoop.teams.models import Team
+from tallyhoop.text import fold_text
 
 _IS_FINAL = Game.status == GameStatus.FINAL
 # Live games, then upcoming ones from the soonest, then final ones from the newest.
@@ -81,6 +82,9 @@ def _build_filters(organization_id: UUID, query: ManagedGameQuery) -> list[Colum
         filters.append(involves_teams([query.team_id]))
     if query.event_id:
         filters.append(Game.event_id == query.event_id)
+    if query.team_name:
+        has_name = Team.search_name.contains(fold_text(query.team_name), autoescape=True)
+        filters.append(Game.home_team.has(has_name) | Game.away_team.has(has_name))
     return filters
 
 

@@ -13,6 +13,7 @@ from tallyhoop.schemas import (
     EmailAddress,
     Jersey,
     Name,
+    NameOrEmpty,
     PageQuery,
     Timestamp,
     TimeZoneName,
@@ -86,6 +87,7 @@ class ManagedGame(GameSummary):
 class ManagedGameQuery(PageQuery):
     team_id: UUID | None = None
     event_id: UUID | None = None
+    team_name: NameOrEmpty = Field(default="", description="Part of the name of either team.")
 
 
 class ScorerCodeRedemption(ApiModel):

@@ -37,6 +37,13 @@ def test_list_can_be_narrowed_to_an_event(factory, organization, game, list_game
     assert [each["id"] for each in list_games(eventId=str(event.id))] == [str(event_game.id)]
 
 
+def test_team_name_filter_ignores_case_and_accents(factory, organization, game, list_games):
+    away_team = factory.create_team(organization, name="Eastside Águilas")
+    expected_game = factory.create_game(game.home_team, away_team)
+
+    assert [each["id"] for each in list_games(teamName="aguila")] == [str(expected_game.id)]
+
+
 def test_query_count_does_not_grow_with_games(app, factory, organization, game, list_games):
     expected_count = count_queries(app, list_games)
     for _ in range(3):
