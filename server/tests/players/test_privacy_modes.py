@@ -104,3 +104,15 @@ def test_stranger_cannot_tell_a_hidden_player_from_an_unknown_id(client, factory
     )
 
     assert set_mode(stranger, "default").json() == unknown_response.json()
+
+
+def test_operator_cannot_loosen_a_guardians_choice_through_the_childs_other_club(
+    client, factory, player, parent, set_mode
+):
+    other_operator = factory.create_user()
+    other_team = factory.create_team(factory.create_organization(other_operator))
+    other_entry = factory.create_player(other_team, profile=player.profile)
+    set_mode(parent, "hidden")
+    client.post("/me/players", user=other_operator, json={"code": other_entry.claim_code})
+
+    assert get_refusal(set_mode(other_operator, "default")) == (403, "guardian_choice")
