@@ -41,7 +41,6 @@ def revoke_grant(session: Session, *, team: Team, organization_id: UUID) -> None
     if grant is None:
         raise NotFoundError("invitation")
     session.delete(grant)
-    regenerate_invite_code(team)
 
     is_affected = involves_teams([team.id]) & (Game.organization_id == organization_id)
     mark_games_changed(session, game_ids=select(Game.id).where(is_affected))
@@ -50,6 +49,8 @@ def revoke_grant(session: Session, *, team: Team, organization_id: UUID) -> None
             _replace_with_opponent(session, game=game, team=team)
         else:
             game.revoked_team_ids = [*game.revoked_team_ids, team.id]
+    # Changing a unique column locks the team against new plays, so the games are locked first.
+    regenerate_invite_code(team)
 
 
 def _replace_with_opponent(session: Session, *, game: Game, team: Team) -> None:

@@ -1,4 +1,4 @@
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 
 def count_queries(app, operation):
@@ -15,3 +15,8 @@ def count_queries(app, operation):
     finally:
         event.remove(engine, "before_cursor_execute", record_statement)
     return len(statements)
+
+
+def is_blocking_another_transaction(session):
+    waiting_locks = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    return session.scalar(text(f"SELECT EXISTS ({waiting_locks} AND NOT granted)"))

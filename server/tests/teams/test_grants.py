@@ -1,5 +1,8 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
+from tallyhoop.live.service import lock_game
 from tallyhoop.teams.router import INVITE_CODE_LIMIT
 from tests.support.management import (
     START_AT,
@@ -10,6 +13,8 @@ from tests.support.management import (
     grant_team,
     record_basket,
 )
+from tests.support.queries import is_blocking_another_transaction
+from tests.support.servers import wait_until
 
 
 @pytest.fixture
@@ -147,3 +152,19 @@ def test_moving_a_game_into_a_full_names_event_respects_a_revocation(
 
     assert response.status_code == 200
     assert get_box_names(client, hosted_game) == ["Maya R."]
+
+
+def test_revocation_does_not_deadlock_with_an_upload(session, team, hosted_game, revoke_grant):
+    lock_game(session, game_id=hosted_game.id)
+
+    with ThreadPoolExecutor() as executor:
+        revocation = executor.submit(revoke_grant)
+        wait_until(lambda: is_blocking_another_transaction(session))
+        try:
+            # An upload's foreign key takes this lock on the team, after the game's.
+            team_lock = {"read": True, "key_share": True, "nowait": True}
+            session.refresh(team, with_for_update=team_lock)
+        finally:
+            session.rollback()
+
+    assert revocation.result().status_code == 204
