@@ -1,5 +1,5 @@
 import re
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -70,7 +70,7 @@ def test_game_page_with_full_rosters_is_under_50_kb(client, factory, operator, g
     assert len(client.get(f"/g/{game.share_slug}").content) < 50_000
 
 
-@pytest.mark.parametrize("path", ["/g/missing", "/e/missing", f"/t/{uuid4()}", "/t/truncated"])
+@pytest.mark.parametrize("path", ["/g/missing", "/e/missing", f"/t/{UUID(int=0)}", "/t/truncated"])
 def test_link_to_something_deleted_says_so(client, path):
     response = client.get(path)
 
