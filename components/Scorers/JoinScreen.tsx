@@ -13,10 +13,14 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { FORM_MAX_WIDTH } from '@/constants/tokens';
 import { useRedeemScorerCode } from '@/hooks/GameSetup/useScorerCodeMutations';
+import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
 import type { Schema } from '@/types/api';
 import { returnToPortal } from '@/utils/navigation';
 
 function JoinedGames({ eventName, court, games }: Schema<'RedeemedScorerCode'>) {
+  // `games` is a snapshot from the redemption, and this screen stays under the console.
+  const assignedGames = useAssignedGames().data;
+  const currentGames = games.map((game) => assignedGames?.find(({ id }) => id === game.id) ?? game);
   return (
     <>
       <Section
@@ -26,7 +30,7 @@ function JoinedGames({ eventName, court, games }: Schema<'RedeemedScorerCode'>) 
         {games.length === 0 && (
           <Notice message="This court has no games yet. They’ll appear under Manage once they’re scheduled." />
         )}
-        {games.map((game) => (
+        {currentGames.map((game) => (
           <PortalGameCard key={game.id} game={game} canScore />
         ))}
       </Section>
