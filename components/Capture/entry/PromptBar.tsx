@@ -6,6 +6,7 @@ import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { usePromptContent } from './usePromptContent';
 
@@ -15,12 +16,13 @@ const TEXT_COLORS = { idle: 'textSecondary', active: 'onInverse', warning: 'yell
 export function PromptBar({ isPhone = false }: { isPhone?: boolean }) {
   const styles = useStyles();
   const { tone, message, buttons } = usePromptContent(isPhone);
+  useChangeAnnouncement(message);
   const isCrowded = buttons.length > 2;
   return (
     <View style={isPhone ? layoutStyles.phoneRow : layoutStyles.tabletRow}>
       <View style={[styles.message, styles[tone], isCrowded && styles.crowdedMessage]}>
         <ConsoleText
-          aria-live="polite"
+          testID="prompt"
           variant={isPhone ? 'bodyMedium' : 'label'}
           color={TEXT_COLORS[tone]}
           align={tone === 'idle' ? 'center' : 'left'}

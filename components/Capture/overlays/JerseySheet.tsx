@@ -8,6 +8,7 @@ import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { spacing } from '@/constants/tokens';
 import { useTeam } from '@/hooks/Capture/useTeam';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import { formatNameWithJersey } from '@/utils/playerNames';
 import type { Side } from '@/utils/scoring/types';
@@ -34,6 +35,8 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
   // Two players who swap jerseys share a number for a moment, so only a new player is refused.
   const canSave = jersey !== '' && (player !== undefined || !isTaken);
   const hint = player ? 'The new number applies to this game only.' : 'Type the jersey number.';
+  const error = isTaken ? `Another player already wears #${jersey}.` : null;
+  useChangeAnnouncement(error);
 
   function saveJersey() {
     if (player) {
@@ -56,8 +59,8 @@ export function JerseySheet({ side, player, onAdded, onClose }: JerseySheetProps
       <View accessible aria-label={`Jersey ${jersey}`} style={styles.preview}>
         <JerseyDisc jersey={jersey} color={team.color} size={72} />
       </View>
-      <AppText aria-live="polite" color={isTaken ? 'red' : 'textSecondary'} align="center">
-        {isTaken ? `Another player already wears #${jersey}.` : hint}
+      <AppText color={isTaken ? 'red' : 'textSecondary'} align="center">
+        {error ?? hint}
       </AppText>
       <NumberPad digits={jersey} maxLength={MAX_JERSEY_LENGTH} onChange={setJersey} />
     </TallSheet>

@@ -6,6 +6,7 @@ import { TeamBadge } from '@/components/ui/TeamBadge';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useTeam } from '@/hooks/Capture/useTeam';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { DISPLAY_SIDES } from '@/utils/gameSides';
 import type { Side } from '@/utils/scoring/types';
 
@@ -21,6 +22,7 @@ function ScoreStepper({ side, scoreCheck }: { side: Side; scoreCheck: ScoreCheck
   const pointDelta = scoreCheck.pointDeltas[side];
   const loggedScore = score - pointDelta;
   const differenceText = `${pointDelta > 0 ? '+' : '−'}${Math.abs(pointDelta)} adjustment`;
+  useChangeAnnouncement(`${team.name}: ${score}`);
   return (
     <View style={styles.card}>
       <View style={styles.team}>
@@ -29,9 +31,7 @@ function ScoreStepper({ side, scoreCheck }: { side: Side; scoreCheck: ScoreCheck
           {team.name}
         </AppText>
       </View>
-      <AppText aria-live="polite" variant="scoreLarge">
-        {score}
-      </AppText>
+      <AppText variant="scoreLarge">{score}</AppText>
       <AppText variant="captionMedium" color={pointDelta === 0 ? 'textMuted' : 'orange'}>
         {pointDelta === 0 ? 'As recorded' : differenceText}
       </AppText>

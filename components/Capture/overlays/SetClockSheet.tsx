@@ -8,6 +8,7 @@ import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { formatClock } from '@/utils/gameClock';
 import { getPeriodName } from '@/utils/periods';
 import { getPeriodSeconds } from '@/utils/scoring/clock';
@@ -33,6 +34,8 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
   const typedTime = parseClockDigits(digits);
   const periodSeconds = getPeriodSeconds(rules, period);
   const isValid = typedTime.hasValidSeconds && typedTime.totalSeconds <= periodSeconds;
+  const error = isValid ? null : `Enter 0:00 to ${formatClock(periodSeconds)}`;
+  useChangeAnnouncement(error);
 
   function saveClock() {
     actions.setClock({ period, clockSec: typedTime.totalSeconds });
@@ -59,8 +62,8 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
               getNowMs={actions.getServerTime}
             />
           )}
-          <AppText aria-live="polite" color={isValid ? 'textSecondary' : 'red'}>
-            {isValid ? 'Type 142 for 1:42' : `Enter 0:00 to ${formatClock(periodSeconds)}`}
+          <AppText color={isValid ? 'textSecondary' : 'red'}>
+            {error ?? 'Type 142 for 1:42'}
           </AppText>
         </View>
         <View style={styles.period}>

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { LINEUP_SIZE } from '@/constants/console';
 import { spacing } from '@/constants/tokens';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { playHaptic } from '@/services/haptics';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import type { Side } from '@/utils/scoring/types';
@@ -22,14 +23,15 @@ import { TallSheet } from './TallSheet';
 
 function PlanSummary({ onCourt, leaving, entering }: TeamSubstitution) {
   const resultCount = onCourt.length - leaving.length + entering.length;
+  const summary = `${leaving.length} out · ${entering.length} in · ${resultCount} on court`;
+  useChangeAnnouncement(summary);
   return (
     <AppText
-      aria-live="polite"
       variant="bodyMedium"
       color={resultCount === LINEUP_SIZE ? 'textSecondary' : 'red'}
       align="center"
     >
-      {`${leaving.length} out · ${entering.length} in · ${resultCount} on court`}
+      {summary}
     </AppText>
   );
 }

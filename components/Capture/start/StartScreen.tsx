@@ -14,6 +14,7 @@ import { LINEUP_SIZE } from '@/constants/console';
 import { FORM_MAX_WIDTH, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { LocalGame } from '@/services/playQueue/types';
 import { formatCount } from '@/utils/formatCount';
@@ -39,10 +40,11 @@ function StartFooter() {
   const styles = useStyles();
   const actions = useGameActions();
   const warning = useLocalGame(getStarterWarning);
+  useChangeAnnouncement(warning);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   return (
     <View style={[styles.footer, { paddingBottom }]}>
-      <AppText aria-live="polite" color={warning ? 'yellow' : 'textSecondary'} align="center">
+      <AppText color={warning ? 'yellow' : 'textSecondary'} align="center">
         {warning ?? 'Start at tip-off. The game goes live for everyone who follows it.'}
       </AppText>
       <Button
