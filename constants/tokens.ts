@@ -8,6 +8,9 @@ export const TABLET_BREAKPOINT = 768;
 export const FORM_MAX_WIDTH = 560;
 export const CONTENT_MAX_WIDTH = 1040;
 export const TRANSITION_DURATION_MS = 220;
+export const MAX_FONT_SCALE = 2;
+/** For text that is already large, or that shares a row of fixed width with other content. */
+export const LIMITED_FONT_SCALE = 1.3;
 
 /** Each weight is its own font family, so styles never set fontWeight. */
 export const fonts = {

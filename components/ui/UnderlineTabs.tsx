@@ -1,15 +1,24 @@
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
 import { FORM_MAX_WIDTH, MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import type { OptionControlProps } from './options';
+import { SlidingIndicator } from './SlidingIndicator';
 import { Touchable } from './Touchable';
+
+const UNDERLINE_HEIGHT = 2;
 
 export function UnderlineTabs<Value>(props: OptionControlProps<Value>) {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
+  const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const [labelWidths, setLabelWidths] = useState<Record<number, number>>({});
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const selectedLayout = tabLayouts[selectedIndex];
+  const underlineWidth = labelWidths[selectedIndex];
   return (
     <View role="tablist" aria-label={label} style={styles.bar}>
       <ScrollView
@@ -18,24 +27,37 @@ export function UnderlineTabs<Value>(props: OptionControlProps<Value>) {
         style={styles.scroller}
         contentContainerStyle={styles.tabs}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="tab"
-              aria-label={option.label}
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
+        {options.map((option, index) => (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={index === selectedIndex}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
+            }
+            style={styles.tab}
+          >
+            <AppText
+              variant="tab"
+              color={index === selectedIndex ? 'text' : 'textMuted'}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLabelWidths((widths) => ({ ...widths, [index]: layout.width }))
+              }
+              style={styles.label}
             >
-              <AppText variant="tab" color={isSelected ? 'text' : 'textMuted'} style={styles.label}>
-                {option.label}
-              </AppText>
-              <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
-            </Touchable>
-          );
-        })}
+              {option.label}
+            </AppText>
+          </Touchable>
+        ))}
+        {selectedLayout && underlineWidth !== undefined && (
+          <SlidingIndicator
+            left={selectedLayout.x + (selectedLayout.width - underlineWidth) / 2}
+            width={underlineWidth}
+            style={styles.underline}
+          />
+        )}
       </ScrollView>
     </View>
   );
@@ -44,9 +66,15 @@ export function UnderlineTabs<Value>(props: OptionControlProps<Value>) {
 const useStyles = createStyles(({ colors }) => ({
   bar: { alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.divider },
   scroller: { width: '100%', maxWidth: FORM_MAX_WIDTH },
-  tabs: { flexGrow: 1, justifyContent: 'space-around' },
-  tab: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  label: { paddingHorizontal: 2, paddingBottom: spacing.sm },
-  underline: { height: 2 },
-  selectedUnderline: { backgroundColor: colors.text },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm + UNDERLINE_HEIGHT,
+  },
+  label: { paddingHorizontal: 2 },
+  underline: { bottom: 0, height: UNDERLINE_HEIGHT, backgroundColor: colors.text },
 }));
