@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { EVENT_COLOR } from '@/constants/colors';
+import { LIMITED_FONT_SCALE } from '@/constants/tokens';
 import { getAvailableData } from '@/hooks/Browse/availableData';
 import { useEventPage } from '@/hooks/Browse/useBrowseQueries';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -44,7 +45,11 @@ function EventBanner({ event }: { event: Event }) {
       color={EVENT_COLOR}
       badge={<EventBadge size={BANNER_BADGE_SIZE} />}
       title={event.name}
-      subtitle={<AppText color="onTeam">{facts.filter(Boolean).join(' · ')}</AppText>}
+      subtitle={
+        <AppText color="onTeam" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      }
     />
   );
 }

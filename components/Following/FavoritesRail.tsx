@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import type { Follow } from '@/services/api/follows';
 import { getFollowName } from '@/utils/follows';
 
@@ -22,7 +22,12 @@ function Favorite({ follow }: { follow: Follow }) {
       style={styles.item}
     >
       <FollowBadge follow={follow} size={BADGE_SIZE} />
-      <AppText variant="captionMedium" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="captionMedium"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {name}
       </AppText>
     </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { LivePill } from '@/components/ui/LivePill';
-import { spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { getServerTime } from '@/store/serverTimeStore';
 import { isInProgress, type GameStatusText } from '@/utils/gameStatus';
 
@@ -12,10 +12,21 @@ export function GameCardStatus({ phase, label, detail, clock }: GameStatusText) 
     return (
       <View style={styles.liveStatus}>
         <LivePill />
-        <AppText variant="captionMedium" color={phase === 'break' ? 'red' : 'text'} align="center">
+        <AppText
+          variant="captionMedium"
+          color={phase === 'break' ? 'red' : 'text'}
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {clock ? `${label} · ` : label}
           {clock && (
-            <ClockText clock={clock} getNowMs={getServerTime} variant="captionMedium" color="red" />
+            <ClockText
+              clock={clock}
+              getNowMs={getServerTime}
+              variant="captionMedium"
+              color="red"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            />
           )}
         </AppText>
       </View>
@@ -28,6 +39,7 @@ export function GameCardStatus({ phase, label, detail, clock }: GameStatusText) 
         variant={isScheduled ? 'caption' : 'bodyMedium'}
         color="textSecondary"
         align="center"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -35,6 +47,7 @@ export function GameCardStatus({ phase, label, detail, clock }: GameStatusText) 
         variant={isScheduled ? 'bodyMedium' : 'caption'}
         color={isScheduled ? 'text' : 'textSecondary'}
         align="center"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {detail}
       </AppText>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { useCoarseTime } from '@/hooks/useCoarseTime';
 import type { Schema } from '@/types/api';
 import { getLastUpdatedText } from '@/utils/gameStatus';
@@ -13,7 +13,7 @@ export function LastUpdated({ game }: { game: Schema<'GameSummary'> }) {
   return (
     <View style={styles.row}>
       <Icon name="time-outline" size={14} color="yellow" />
-      <AppText variant="captionMedium" color="yellow">
+      <AppText variant="captionMedium" maxFontSizeMultiplier={LIMITED_FONT_SCALE} color="yellow">
         {text}
       </AppText>
     </View>

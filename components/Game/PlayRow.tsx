@@ -7,7 +7,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radius,
+  spacing,
+} from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { formatClock } from '@/utils/gameClock';
@@ -45,6 +51,7 @@ export function PlayRow(props: PlayRowProps) {
   const { icon } = CATEGORY_STYLES[category];
   const color = isVoided ? 'textMuted' : CATEGORY_STYLES[category].color;
   const Container = onPress ? Touchable : View;
+  const maxFontScale = isCompact ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
   const clockText = clockSec === null ? null : formatClock(clockSec);
   const scoreSentence = score && `${score.awayScore} to ${score.homeScore}`;
   const label = [clockText, team?.name, text, detail, scoreSentence].filter(Boolean).join(', ');
@@ -57,7 +64,12 @@ export function PlayRow(props: PlayRowProps) {
     >
       <View style={[styles.bar, icon && { backgroundColor: colors[color] }]} />
       {clockText && (
-        <AppText variant="caption" color="textSecondary" style={styles.clock}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={maxFontScale}
+          color="textSecondary"
+          style={styles.clock}
+        >
           {clockText}
         </AppText>
       )}
@@ -67,6 +79,7 @@ export function PlayRow(props: PlayRowProps) {
           {icon && <Icon name={icon} size={16} color={color} />}
           <AppText
             variant={icon ? 'bodyMedium' : 'body'}
+            maxFontSizeMultiplier={maxFontScale}
             color={color}
             style={[styles.text, isVoided && styles.voidedText]}
           >
@@ -74,7 +87,7 @@ export function PlayRow(props: PlayRowProps) {
           </AppText>
         </View>
         {detail ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" maxFontSizeMultiplier={maxFontScale} color="textSecondary">
             {detail}
           </AppText>
         ) : null}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { LivePill } from '@/components/ui/LivePill';
-import { fonts, spacing } from '@/constants/tokens';
+import { fonts, LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { useGameStatusText } from '@/hooks/Game/useGameStatusText';
 import { getServerTime } from '@/store/serverTimeStore';
 import type { Schema } from '@/types/api';
@@ -17,7 +17,7 @@ type ScoreHeaderProps = {
 };
 
 const MAX_WIDTH = 820;
-const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+const textProps = { align: 'center', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
 
 export function ScoreHeader({ game }: ScoreHeaderProps) {
   const status = useGameStatusText(game);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Schema } from '@/types/api';
@@ -34,7 +34,7 @@ function Situation({ bonus, timeoutsLeft }: TeamSituation) {
           <View key={index} style={styles.timeout} />
         ))}
       </View>
-      <AppText variant="overline" color="yellow" maxFontSizeMultiplier={1.3}>
+      <AppText variant="overline" color="yellow" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {BONUS_LABELS[bonus]}
       </AppText>
     </View>
@@ -64,7 +64,7 @@ export function ScoreHeaderSide({ game, side, situation }: ScoreHeaderSideProps)
           color={color}
           align={isTablet ? (side === 'home' ? 'right' : 'left') : 'center'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.name}
         >
           {team.name}

@@ -8,14 +8,18 @@ import { LivePill } from '@/components/ui/LivePill';
 import { MatchupBackground } from '@/components/ui/MatchupBackground';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useGameStatusText } from '@/hooks/Game/useGameStatusText';
 import { getServerTime } from '@/store/serverTimeStore';
 import type { Schema } from '@/types/api';
 import { describeGame, isInProgress } from '@/utils/gameStatus';
 
-const textProps = { color: 'onTeam', align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+const textProps = {
+  color: 'onTeam',
+  align: 'center',
+  maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+} as const;
 
 function FeaturedTeam({ team }: { team: Schema<'TeamSummary'> }) {
   const styles = useStyles();

@@ -10,9 +10,13 @@ import {
   PRIVACY_MODES,
 } from '@/constants/privacyModes';
 import { spacing } from '@/constants/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { PlayerFormValues } from '@/schemas/player';
 import type { Schema } from '@/types/api';
 import { getFullName } from '@/utils/playerRecords';
+
+const MIN_NAME_WIDTH = 110;
+const MIN_JERSEY_WIDTH = 64;
 
 type PlayerFieldsProps = {
   form: UseFormReturn<PlayerFormValues>;
@@ -31,6 +35,9 @@ export function PlayerFields({
   onSubmit,
 }: PlayerFieldsProps) {
   const { control } = form;
+  const fontScale = useFontScale();
+  const nameStyle = { flexGrow: 2, flexBasis: MIN_NAME_WIDTH * fontScale };
+  const jerseyStyle = { flexGrow: 1, flexBasis: MIN_JERSEY_WIDTH * fontScale };
   const [jersey, privacyMode] = useWatch({ control, name: ['jersey', 'privacyMode'] });
   const jerseyHolder = teammates.find((teammate) => jersey && teammate.jersey === jersey);
   const allowedModes = PRIVACY_MODES.slice(PRIVACY_MODES.indexOf(guardianMode ?? 'default'));
@@ -43,7 +50,7 @@ export function PlayerFields({
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.name}>
+        <View style={nameStyle}>
           <TextField
             {...nameProps}
             control={control}
@@ -53,7 +60,7 @@ export function PlayerFields({
             onSubmitEditing={() => form.setFocus('lastName')}
           />
         </View>
-        <View style={styles.name}>
+        <View style={nameStyle}>
           <TextField
             {...nameProps}
             control={control}
@@ -62,7 +69,7 @@ export function PlayerFields({
             onSubmitEditing={() => form.setFocus('jersey')}
           />
         </View>
-        <View style={styles.jersey}>
+        <View style={jerseyStyle}>
           <TextField
             control={control}
             name="jersey"
@@ -93,6 +100,4 @@ export function PlayerFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  name: { flex: 2, minWidth: 110 },
-  jersey: { flex: 1, minWidth: 64 },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { FORM_MAX_WIDTH } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, FORM_MAX_WIDTH } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 const TABS: { name: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
@@ -33,7 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={isSelected ? selectedIcon : icon} color={color} />
-              <AppText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+              <AppText variant="caption" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {label}
               </AppText>
             </Touchable>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/constants/colors';
+import { LIMITED_FONT_SCALE } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 type StripStat = {
@@ -29,7 +30,12 @@ export function StatStrip({ stats, variant = 'statValue' }: StatStripProps) {
           <AppText variant={variant} color={color}>
             {value}
           </AppText>
-          <AppText variant="overline" color="textSecondary" align="center">
+          <AppText
+            variant="overline"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {label}
           </AppText>
         </View>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { fonts, MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { describeStats, type StatColumn } from '@/utils/statColumns';
 
@@ -35,7 +36,7 @@ function getRowSubject({ name, jersey, caption, isOnCourt }: StatRowName): strin
 export function StatTable<Stats>(props: StatTableProps<Stats>) {
   const { nameHeading, columns, rows, nameWidth = 124, titleBar } = props;
   const tableStyles = useStatTableStyles();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TABLE_FONT_SCALE);
+  const scale = useFontScale(MAX_TABLE_FONT_SCALE);
   const nameColumnWidth = nameWidth * scale + (useIsTablet() ? TABLET_EXTRA_NAME_WIDTH : 0);
 
   // The two halves are separate views, and stay aligned because their rows share these styles.
@@ -58,7 +59,12 @@ export function StatTable<Stats>(props: StatTableProps<Stats>) {
       <View style={styles.halves}>
         <View style={{ width: nameColumnWidth }}>
           <View aria-hidden style={[headingStyle, tableStyles.nameCell]}>
-            <AppText variant="overline" color="textSecondary" numberOfLines={1}>
+            <AppText
+              variant="overline"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            >
               {nameHeading}
             </AppText>
           </View>

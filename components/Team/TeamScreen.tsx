@@ -15,6 +15,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { PROGRAM_TYPE_OPTIONS } from '@/constants/programs';
+import { LIMITED_FONT_SCALE } from '@/constants/tokens';
 import { getAvailableData } from '@/hooks/Browse/availableData';
 import { useTeamPage } from '@/hooks/Browse/useBrowseQueries';
 import type { Schema } from '@/types/api';
@@ -41,13 +42,22 @@ function TeamBanner({ team }: { team: Team }) {
       color={team.color}
       badge={<TeamBadge team={team} size={BANNER_BADGE_SIZE} hasOutline />}
       title={team.name}
-      subtitle={<AppText color="onTeam">{subtitle}</AppText>}
+      subtitle={
+        <AppText color="onTeam" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {subtitle}
+        </AppText>
+      }
       trailing={
         <View accessible aria-label={`Record: ${describeRecord(team.record)}`}>
           <AppText variant="display" color="onTeam" align="center">
             {formatRecord(team.record)}
           </AppText>
-          <AppText variant="overline" color="onTeam" align="center">
+          <AppText
+            variant="overline"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            color="onTeam"
+            align="center"
+          >
             Record
           </AppText>
         </View>

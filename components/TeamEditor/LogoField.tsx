@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyles } from '@/contexts/ThemeContext';
 import type { TeamFormValues } from '@/schemas/team';
@@ -42,7 +42,11 @@ export function LogoField({ control }: { control: Control<TeamFormValues> }) {
         ) : (
           <>
             <Icon name="image-outline" size={28} color="textSecondary" />
-            <AppText variant="captionMedium" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="captionMedium"
+              color="textSecondary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               Add logo
             </AppText>
           </>

@@ -1,14 +1,16 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { textVariants, type TextVariant } from '@/constants/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  textVariants,
+  type TextVariant,
+} from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { getLineCenteringStyle } from './lineCentering';
 
-const MAX_BODY_FONT_SCALE = 2;
-/** Text that is already large scales less, as the system's own titles do. */
-const MAX_DISPLAY_FONT_SCALE = 1.3;
 const MIN_DISPLAY_FONT_SIZE = 17;
 
 type AppTextProps = TextProps & {
@@ -23,7 +25,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...res
   const textStyle = [textVariants[variant], { color: colors[color], textAlign: align }, style];
   return (
     <Text
-      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
+      maxFontSizeMultiplier={isDisplay ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
       style={[getLineCenteringStyle(textStyle), textStyle]}
       {...rest}
     />

@@ -1,7 +1,13 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radius,
+  spacing,
+} from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -47,6 +53,7 @@ export function Button(props: ButtonProps) {
         variant={size === 'compact' ? 'bodyMedium' : 'label'}
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={size === 'compact' ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

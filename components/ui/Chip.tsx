@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -36,6 +36,7 @@ export function Chip({ label, tone = 'neutral', icon, onPress, onRemove }: ChipP
         variant={pressHandler ? 'bodyMedium' : 'captionMedium'}
         color={content}
         numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.label}
       >
         {label}

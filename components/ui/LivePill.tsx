@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { fonts, radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, fonts, radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -9,7 +9,12 @@ export function LivePill() {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <AppText variant="overline" color="onTeam" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText
+        variant="overline"
+        color="onTeam"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
         LIVE
       </AppText>
     </View>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, MAX_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -33,7 +33,12 @@ export function Notice({ tone = 'info', message, action }: NoticeProps) {
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={20} color={content} />
-      <AppText role={isError ? 'alert' : undefined} color={content} style={styles.message}>
+      <AppText
+        role={isError ? 'alert' : undefined}
+        color={content}
+        style={styles.message}
+        maxFontSizeMultiplier={action ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {message}
       </AppText>
       {action && <Button variant="outline" size="compact" {...action} />}

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useInputStyles } from './form/inputStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 const MAX_QUERY_LENGTH = 80;
@@ -27,7 +27,7 @@ export function SearchField({ label, text, onChangeText }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={onChangeText}
         style={[inputStyles.text, styles.input]}

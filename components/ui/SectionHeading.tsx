@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -28,7 +28,7 @@ export function SectionHeading({ title, subtitle, action }: SectionHeadingProps)
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="bodyBold" color="blue">
+          <AppText variant="bodyBold" color="blue" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {action.label}
           </AppText>
         </Touchable>

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
-import { radius, spacing, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing, TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -73,7 +73,11 @@ function OpenSheet(props: SheetProps) {
                   <AppText role="heading" variant="title" numberOfLines={2}>
                     {title}
                   </AppText>
-                  {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
+                  {subtitle ? (
+                    <AppText color="textSecondary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+                      {subtitle}
+                    </AppText>
+                  ) : null}
                 </View>
                 <IconButton
                   icon="close"

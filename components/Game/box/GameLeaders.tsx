@@ -6,7 +6,7 @@ import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { DISPLAY_SIDES, getTeam } from '@/utils/gameSides';
@@ -46,7 +46,13 @@ function Leader({ game, side, stat }: LeaderProps) {
         <AppText variant="statValue" align={align}>
           {player.stats[stat]}
         </AppText>
-        <AppText variant="cell" color="textSecondary" align={align} numberOfLines={2}>
+        <AppText
+          variant="cell"
+          color="textSecondary"
+          align={align}
+          numberOfLines={2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {player.displayName}
         </AppText>
       </View>
@@ -66,7 +72,12 @@ export function GameLeaders({ game }: { game: Schema<'GameDocument'> }) {
         {stats.map((stat, index) => (
           <View key={stat} style={[styles.row, index > 0 && styles.ruled]}>
             <Leader game={game} side="away" stat={stat} />
-            <AppText aria-hidden variant="overline" color="textSecondary">
+            <AppText
+              aria-hidden
+              variant="overline"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              color="textSecondary"
+            >
               {stat}
             </AppText>
             <Leader game={game} side="home" stat={stat} />

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { TeamBadge } from '@/components/ui/TeamBadge';
-import { radius, spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { DISPLAY_SIDES, getTeam } from '@/utils/gameSides';
@@ -20,10 +20,11 @@ function ValueText({ value, isMirrored }: { value: ComparedValue; isMirrored?: b
       <AppText
         variant={value.isWorse ? 'body' : 'bodyBold'}
         color={value.isWorse ? 'textSecondary' : 'text'}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {value.text}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" maxFontSizeMultiplier={LIMITED_FONT_SCALE} color="textSecondary">
         {value.detail}
       </AppText>
     </View>
@@ -37,7 +38,11 @@ function Comparison({ game, row }: { game: Game; row: ComparisonRow }) {
     <View accessible aria-label={`${row.label}: ${phrases.join(', ')}`} style={styles.comparison}>
       <View style={styles.row}>
         <ValueText value={row.away} />
-        <AppText variant="captionMedium" color="textSecondary">
+        <AppText
+          variant="captionMedium"
+          color="textSecondary"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {row.label}
         </AppText>
         <ValueText value={row.home} isMirrored />

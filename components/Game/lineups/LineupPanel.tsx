@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { Panel } from '@/components/ui/Panel';
 import type { ColorName } from '@/constants/colors';
-import { spacing } from '@/constants/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { formatClock } from '@/utils/gameClock';
@@ -38,7 +38,13 @@ export function LineupPanel({ lineup, players, color }: LineupPanelProps) {
         {members.map(({ displayName, jersey }, index) => (
           <View key={index} style={styles.member}>
             <JerseyDisc jersey={jersey} color={color} size={40} />
-            <AppText variant="caption" align="center" numberOfLines={2} style={styles.name}>
+            <AppText
+              variant="caption"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.name}
+            >
               {displayName}
             </AppText>
           </View>

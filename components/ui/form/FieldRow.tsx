@@ -2,13 +2,17 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
 
-/** Places fields side by side at equal widths, and wraps them when the screen is too narrow. */
+const MIN_FIELD_WIDTH = 150;
+
+/** Places fields side by side at equal widths, and wraps them when their text would not fit. */
 export function FieldRow({ children }: PropsWithChildren) {
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={styles.field}>{child}</View>
+        <View style={[styles.field, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );
@@ -16,5 +20,5 @@ export function FieldRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { spacing } from '@/constants/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { FieldFrame } from './FieldFrame';
@@ -27,7 +27,7 @@ export function TextBox({ label, hint, error, accessory, style, ...inputProps }:
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
