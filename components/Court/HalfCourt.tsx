@@ -33,11 +33,16 @@ export function HalfCourt(props: HalfCourtProps) {
   const { arc, label, shots, markerRadius = 0.9, visibleDepth = COURT.depth, onPress } = props;
   const styles = useStyles();
   const viewSize = useRef<{ width: number; height: number }>(null);
+  const touchPoint = useRef<{ x: number; y: number }>(null);
 
-  function handleRelease({ nativeEvent }: GestureResponderEvent) {
-    if (!viewSize.current) return;
-    const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
-    onPress?.(getCourtLocation(point, viewSize.current, visibleDepth));
+  // On Android, a release's location is relative to whichever view is under the finger by then.
+  function handleGrant({ nativeEvent }: GestureResponderEvent) {
+    touchPoint.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+  }
+
+  function handleRelease() {
+    if (!viewSize.current || !touchPoint.current) return;
+    onPress?.(getCourtLocation(touchPoint.current, viewSize.current, visibleDepth));
   }
 
   return (
@@ -50,6 +55,7 @@ export function HalfCourt(props: HalfCourtProps) {
         viewSize.current = nativeEvent.layout;
       }}
       onStartShouldSetResponder={() => onPress !== undefined}
+      onResponderGrant={handleGrant}
       onResponderRelease={handleRelease}
     >
       <View style={[StyleSheet.absoluteFill, styles.drawing]}>

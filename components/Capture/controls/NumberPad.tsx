@@ -55,6 +55,8 @@ const useStyles = createStyles(({ colors }) => ({
   pad: { gap: TABLET_GAP },
   key: {
     flex: 1,
+    // Yoga adds a minimum width to an item's share of the row, so all keys need the same one.
+    minWidth: CONSOLE_TARGET_SIZE,
     minHeight: CONSOLE_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -27,6 +27,12 @@ export function TileGrid({ columnCount, gap, children }: TileGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1 },
-  row: { flexGrow: 1, flexBasis: CONSOLE_TARGET_SIZE, flexDirection: 'row' },
+  // Yoga ignores flexBasis inside a vertical scroll view, so the minimum is also explicit.
+  row: {
+    flexGrow: 1,
+    flexBasis: CONSOLE_TARGET_SIZE,
+    minHeight: CONSOLE_TARGET_SIZE,
+    flexDirection: 'row',
+  },
   cell: { flex: 1 },
 });

@@ -89,7 +89,8 @@ export async function renderConsole(options: ConsoleOptions = {}) {
     tapCount += 1;
     const court = screen.getByRole('button', { name: /^Court/ });
     fireEvent(court, 'layout', { nativeEvent: { layout: COURT_LAYOUT } });
-    fireEvent(court, 'responderRelease', { nativeEvent: COURT_POINTS[spot] });
+    fireEvent(court, 'responderGrant', { nativeEvent: COURT_POINTS[spot] });
+    fireEvent(court, 'responderRelease');
   }
 
   /** The plays that this console has uploaded. */
