@@ -19,6 +19,7 @@ export type ConsoleOverlay =
         | 'log'
         | 'tracking'
         | 'share'
+        | 'sync'
         | 'exit';
     };
 

@@ -10,7 +10,12 @@ import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { usePromptContent } from './usePromptContent';
 
-const TEXT_COLORS = { idle: 'textSecondary', active: 'onInverse', warning: 'yellow' } as const;
+const TEXT_COLORS = {
+  idle: 'textSecondary',
+  active: 'onInverse',
+  warning: 'yellow',
+  error: 'red',
+} as const;
 
 /** Says what the next tap does. On a phone it also holds Made and Miss. */
 export function PromptBar({ isPhone = false }: { isPhone?: boolean }) {
@@ -57,6 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
   idle: { borderWidth: 1, borderColor: colors.divider },
   active: { backgroundColor: colors.inverse },
   warning: { backgroundColor: colors.yellowTint },
+  error: { backgroundColor: colors.redTint },
   button: { width: 88 },
   crowdedButton: { width: 68 },
 }));

@@ -2,6 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { ConsoleButtonProps } from '@/components/Capture/controls/ConsoleButton';
 import { getShortName } from '@/components/Capture/teams/playerText';
+import { useSyncAlert } from '@/components/GameLog/sync/useSyncAlert';
 import { useConsole, useDispatch, useOpenOverlay } from '@/hooks/Capture/useConsole';
 import { useIsPeriodOver } from '@/hooks/Capture/useIsPeriodOver';
 import { usePeriod } from '@/hooks/Capture/usePeriod';
@@ -11,9 +12,10 @@ import type { Entry } from '@/store/entry/types';
 
 import { describeEntry } from './describeEntry';
 import { getTeamNotice } from './getTeamNotice';
+import { isClockLeftStopped } from './isClockLeftStopped';
 
 export type PromptContent = {
-  tone: 'idle' | 'active' | 'warning';
+  tone: 'idle' | 'active' | 'warning' | 'error';
   message: string;
   buttons: ConsoleButtonProps[];
 };
@@ -24,6 +26,32 @@ function getShooterName(entry: Entry, players: RosterPlayer[]): string | null {
   return player ? getShortName(player) : 'Team';
 }
 
+/** The most urgent problem with the sync, the teams or the clock. */
+function useProblemContent(): PromptContent | null {
+  const actions = useGameActions();
+  const openOverlay = useOpenOverlay();
+  const alert = useSyncAlert(() => openOverlay({ name: 'sync' }));
+  const notice = useLocalGame(useShallow(getTeamNotice));
+  const needsClockStart = useLocalGame(isClockLeftStopped);
+  const alertContent = alert && {
+    tone: alert.tone,
+    message: alert.message,
+    buttons: [alert.action],
+  };
+
+  if (alert?.tone === 'error') return alertContent;
+  if (notice) {
+    const onPress = () => openOverlay({ name: 'substitution', side: notice.side });
+    const buttons = notice.fixLabel ? [{ label: notice.fixLabel, onPress }] : [];
+    return { tone: 'warning', message: notice.message, buttons };
+  }
+  if (needsClockStart) {
+    const buttons = [{ label: 'Start it', onPress: () => actions.setClock({ isRunning: true }) }];
+    return { tone: 'warning', message: 'The clock isn’t running.', buttons };
+  }
+  return alertContent;
+}
+
 /** The play in progress, or else the first thing about the game that needs the scorer. */
 export function usePromptContent(hasResultButtons: boolean): PromptContent {
   const actions = useGameActions();
@@ -32,7 +60,7 @@ export function usePromptContent(hasResultButtons: boolean): PromptContent {
   const entry = useConsole((state) => state.entry);
   const players = useLocalGame((state) => state.players);
   const previousUndoLabel = useLocalGame((state) => state.previousUndoLabel);
-  const notice = useLocalGame(useShallow(getTeamNotice));
+  const problemContent = useProblemContent();
   const isPeriodOver = useIsPeriodOver();
   const period = usePeriod();
 
@@ -60,10 +88,11 @@ export function usePromptContent(hasResultButtons: boolean): PromptContent {
     const message = 'Time is up. Add any last play first.';
     return { tone: 'active', message, buttons: [{ label: `End ${period.name}`, onPress }] };
   }
-  if (notice) {
-    const onPress = () => openOverlay({ name: 'substitution', side: notice.side });
-    const buttons = notice.fixLabel ? [{ label: notice.fixLabel, onPress }] : [];
-    return { tone: 'warning', message: notice.message, buttons };
-  }
-  return { tone: 'idle', message: 'Tap the court for a shot, or pick a stat', buttons: [] };
+  return (
+    problemContent ?? {
+      tone: 'idle',
+      message: 'Tap the court for a shot, or pick a stat',
+      buttons: [],
+    }
+  );
 }

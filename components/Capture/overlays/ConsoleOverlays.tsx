@@ -1,5 +1,6 @@
 import { LocalBoxScore } from '@/components/Capture/LocalBoxScore';
 import { GameLogSheet } from '@/components/GameLog/GameLogSheet';
+import { SyncSheet } from '@/components/GameLog/SyncSheet';
 import { ShareSheet } from '@/components/ui/ShareSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCloseOverlay, useConsole } from '@/hooks/Capture/useConsole';
@@ -77,6 +78,8 @@ export function ConsoleOverlays({ isPhone }: { isPhone: boolean }) {
       );
     case 'share':
       return <GameShareSheet onClose={onClose} />;
+    case 'sync':
+      return <SyncSheet isOpen onClose={onClose} />;
     case 'exit':
       return <ExitSheet onClose={onClose} />;
   }

@@ -32,7 +32,7 @@ function getStarterWarning(state: LocalGame): string | null {
   const { name } = getTeam(state.game, side);
   const starterCount = countStarters(state, side);
   return starterCount === 0
-    ? `No starters for ${name}, so their whole roster will show.`
+    ? `Tap five starters for ${name}, or start with their whole roster.`
     : `${formatCount(starterCount, 'starter')} for ${name}. A lineup is five.`;
 }
 
@@ -74,6 +74,9 @@ export function StartScreen() {
       <ScreenScrollView>
         <Section title="What will you track?" subtitle={rulesText}>
           <TrackingSwitches />
+          <AppText variant="cell" color="textSecondary">
+            First time? Turn both off. You still get a box score.
+          </AppText>
         </Section>
         <View style={[styles.teams, isTablet && styles.teamColumns]}>
           {DISPLAY_SIDES.map((side) => (
