@@ -67,6 +67,12 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.kind === 'api' && error.status === status;
 }
 
+/** Whether the record does not exist. The API answers 422 for a malformed id in the path. */
+export function isNotFound(error: unknown): boolean {
+  const hasMalformedId = error instanceof ApiError && Boolean(error.field?.endsWith('_id'));
+  return hasErrorStatus(error, 404) || (hasErrorStatus(error, 422) && hasMalformedId);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : FALLBACK_MESSAGE;
 }

@@ -5,6 +5,7 @@ import { BANNER_BADGE_SIZE, PageBanner } from '@/components/Browse/PageBanner';
 import { PageSkeleton } from '@/components/Browse/PageSkeleton';
 import { RefreshFailureNotice } from '@/components/Browse/RefreshFailureNotice';
 import { UnavailableState } from '@/components/Browse/UnavailableState';
+import { PlayerPrivacyRow } from '@/components/PlayerPrivacy/PlayerPrivacyRow';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
@@ -68,6 +69,7 @@ export function PlayerScreen() {
             <RefreshFailureNotice query={query} />
             <ScreenScrollView onRefresh={query.refetch}>
               <PlayerStats player={player} />
+              <PlayerPrivacyRow title="Is this your child?" />
             </ScreenScrollView>
           </>
         )}

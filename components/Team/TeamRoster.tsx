@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Columns } from '@/components/Browse/Columns';
+import { PlayerPrivacyRow } from '@/components/PlayerPrivacy/PlayerPrivacyRow';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -44,11 +45,15 @@ export function TeamRoster({ team: { roster, color } }: { team: Schema<'TeamPage
     );
   }
   return (
-    <Columns>
-      <RosterGroup players={roster.slice(0, firstColumnLength)} color={color} />
-      {roster.length > firstColumnLength && (
-        <RosterGroup players={roster.slice(firstColumnLength)} color={color} />
-      )}
-    </Columns>
+    <>
+      {' '}
+      <Columns>
+        <RosterGroup players={roster.slice(0, firstColumnLength)} color={color} />
+        {roster.length > firstColumnLength && (
+          <RosterGroup players={roster.slice(firstColumnLength)} color={color} />
+        )}
+      </Columns>
+      <PlayerPrivacyRow title="Is your child on this team?" />
+    </>
   );
 }

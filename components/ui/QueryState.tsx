@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage, hasErrorStatus } from '@/services/apiError';
+import { getErrorMessage, hasErrorStatus, isNotFound } from '@/services/apiError';
 
 import { SkeletonList } from './SkeletonList';
 import { StateView } from './StateView';
@@ -21,7 +21,7 @@ type QueryStateProps<Data> = {
 /** Renders a query's data, cached or fresh, or else the state that explains its absence. */
 export function QueryState<Data>({ query, skeleton, notFound, children }: QueryStateProps<Data>) {
   // These two take precedence over cached data, which the user may no longer see.
-  if (hasErrorStatus(query.error, 404)) {
+  if (isNotFound(query.error)) {
     return notFound ?? <StateView icon="search-outline" title="This is no longer available" />;
   }
   if (hasErrorStatus(query.error, 403)) {

@@ -75,6 +75,24 @@ describe('Team', () => {
     );
   });
 
+  test('the roster links a parent to Player Privacy', async () => {
+    const roster = [{ id: 'maya', displayName: 'Maya R.', jersey: '12', stats: null }];
+    const routes = { 'GET /teams/home': { body: { ...TEAM, roster } } };
+    const { user, getPathname } = await renderApp('/t/home', { routes });
+    await user.press(await screen.findByRole('tab', { name: 'Roster' }));
+
+    await user.press(screen.getByRole('button', { name: /^Is your child on this team/ }));
+
+    expect(getPathname()).toBe('/player-privacy');
+  });
+
+  test('a link with a malformed id says that the team is unavailable', async () => {
+    const body = { errorCode: 'invalid_input', field: 'team_id', message: 'Invalid UUID.' };
+    await renderApp('/t/abc', { routes: { 'GET /teams/abc': { status: 422, body } } });
+
+    expect(await screen.findByText('This team is no longer available')).toBeOnTheScreen();
+  });
+
   test('a social link opens its address', async () => {
     await pressButtons('Instagram');
 
