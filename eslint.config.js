@@ -10,6 +10,16 @@ const LAYERS = [
 ];
 const PRODUCT_PATHS = [...LAYERS.flat(), './index.tsx', './Root.tsx'];
 
+const INTL_MEMBERS_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
   from: LAYERS.slice(0, index + 1).flat(),
@@ -36,6 +46,18 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks toSorted. Use [...items].sort().' },
+        ...INTL_MEMBERS_MISSING_IN_HERMES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not implement this.',
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'Text ignores aria-live, and so does iOS. Use useChangeAnnouncement.',
+        },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', 'crypto'],
     },
