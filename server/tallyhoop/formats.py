@@ -1,6 +1,6 @@
 """Formats numbers and times for alerts, mail, PDFs and web pages."""
 
-from datetime import datetime
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 NO_VALUE = "–"
@@ -26,14 +26,23 @@ def format_percentage(made: int, attempted: int) -> str:
     return f"{made / attempted:.0%}" if attempted else NO_VALUE
 
 
+def format_day(day: date) -> str:
+    """Return a day such as "Sat, Jan 9"."""
+    return f"{day:%a, %b} {day.day}"
+
+
+def format_time_of_day(local_time: datetime) -> str:
+    """Return a time such as "4:05 PM CST"."""
+    return f"{local_time.hour % 12 or 12}:{local_time:%M %p %Z}"
+
+
 def format_local_date(timestamp: datetime, time_zone: str) -> str:
     """Return a date such as "Sat, Jan 9, 2027"."""
     local = timestamp.astimezone(ZoneInfo(time_zone))
-    return f"{local:%a, %b} {local.day}, {local.year}"
+    return f"{format_day(local)}, {local.year}"
 
 
 def format_local_time(timestamp: datetime, time_zone: str) -> str:
     """Return a time such as "Sat, Jan 9, 2027 at 4:05 PM CST"."""
     local = timestamp.astimezone(ZoneInfo(time_zone))
-    clock_time = f"{local.hour % 12 or 12}:{local:%M %p %Z}"
-    return f"{format_local_date(timestamp, time_zone)} at {clock_time}"
+    return f"{format_local_date(timestamp, time_zone)} at {format_time_of_day(local)}"

@@ -2,13 +2,13 @@
 
 from datetime import timedelta
 from functools import cache
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from tallyhoop.browse.schemas import GameListQuery, HomePage
 from tallyhoop.events.models import Event
+from tallyhoop.games.access import involves_teams
 from tallyhoop.games.models import Game, GameStatus
 from tallyhoop.games.summary import GameSummary, build_game_summary
 from tallyhoop.orm import get_current_time
@@ -22,11 +22,6 @@ FEATURED_GAME_COUNT = 4
 MAX_FEATURED_MARGIN = 6
 HOME_LIVE_GAME_COUNT = 50
 HOME_OTHER_GAME_COUNT = 6
-
-
-def is_played_by(team_id: UUID) -> ColumnElement[bool]:
-    """Filter on `Game`."""
-    return (Game.home_team_id == team_id) | (Game.away_team_id == team_id)
 
 
 def is_live_now() -> ColumnElement[bool]:
@@ -69,7 +64,7 @@ def list_games(session: Session, *, query: GameListQuery) -> Page[GameSummary]:
     if query.team_id is None:
         statement = select_listed_games(query.status)
     else:
-        statement = select_games_by_status(query.status).where(is_played_by(query.team_id))
+        statement = select_games_by_status(query.status).where(involves_teams([query.team_id]))
     return load_game_page(session, statement, page=query)
 
 

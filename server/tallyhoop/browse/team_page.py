@@ -3,12 +3,13 @@ from uuid import UUID
 from sqlalchemy import func
 from sqlalchemy.orm import Session
 
-from tallyhoop.browse.game_lists import is_played_by, load_game_page, select_games_by_status
+from tallyhoop.browse.game_lists import load_game_page, select_games_by_status
 from tallyhoop.browse.records import load_team_records
 from tallyhoop.browse.schemas import EMPTY_RECORD, TeamPage, TeamPagePlayer
 from tallyhoop.browse.stat_summaries import load_player_summaries, load_team_summary
 from tallyhoop.browse.visible_players import build_visible_player, select_visible_players
 from tallyhoop.errors import NotFoundError
+from tallyhoop.games.access import involves_teams
 from tallyhoop.games.models import GameStatus
 from tallyhoop.games.summary import GameSummary, TeamSummary
 from tallyhoop.players.models import Player
@@ -28,7 +29,7 @@ def get_public_team_or_raise(session: Session, *, team_id: UUID) -> Team:
 
 def load_team_page(session: Session, *, team_id: UUID) -> TeamPage:
     team = get_public_team_or_raise(session, team_id=team_id)
-    records = load_team_records(session, game_filter=is_played_by(team.id))
+    records = load_team_records(session, game_filter=involves_teams([team.id]))
     return TeamPage(
         **dict(TeamSummary.model_validate(team)),
         program_type=team.program_type,
@@ -42,7 +43,7 @@ def load_team_page(session: Session, *, team_id: UUID) -> TeamPage:
 
 
 def _list_team_games(session: Session, team: Team, *statuses: GameStatus) -> Page[GameSummary]:
-    statement = select_games_by_status(*statuses).where(is_played_by(team.id))
+    statement = select_games_by_status(*statuses).where(involves_teams([team.id]))
     return load_game_page(session, statement, page=TEAM_GAMES_PAGE)
 
 

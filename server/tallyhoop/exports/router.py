@@ -3,7 +3,6 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from tallyhoop.browse.event_page import get_public_event_or_raise
-from tallyhoop.browse.game_lists import is_played_by
 from tallyhoop.browse.team_page import get_public_team_or_raise
 from tallyhoop.dependencies import AppSettings, DatabaseSession
 from tallyhoop.downloads import build_download_response, describe_media_type
@@ -12,6 +11,7 @@ from tallyhoop.exports.dependencies import ExportableGame
 from tallyhoop.exports.game_csv import build_game_csv
 from tallyhoop.exports.maxpreps import build_maxpreps_file
 from tallyhoop.exports.season_csv import build_season_csv
+from tallyhoop.games.access import involves_teams
 from tallyhoop.games.models import Game
 from tallyhoop.teams.dependencies import StaffedTeam
 
@@ -51,7 +51,10 @@ def export_maxpreps_file(
 def get_team_calendar(team_id: UUID, session: DatabaseSession, settings: AppSettings) -> Response:
     team = get_public_team_or_raise(session, team_id=team_id)
     content = build_calendar(
-        session, name=team.name, game_filter=is_played_by(team.id), public_url=settings.public_url
+        session,
+        name=team.name,
+        game_filter=involves_teams([team.id]),
+        public_url=settings.public_url,
     )
     return Response(content, media_type=_CALENDAR)
 

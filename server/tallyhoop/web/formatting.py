@@ -1,22 +1,24 @@
 """Jinja filters that word games and statistics as the app does."""
 
-from datetime import date, datetime
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from tallyhoop.codes import format_code
-from tallyhoop.formats import format_clock, format_initials, format_local_time, format_plus_minus
+from tallyhoop.formats import (
+    format_clock,
+    format_day,
+    format_initials,
+    format_local_time,
+    format_plus_minus,
+    format_time_of_day,
+)
 from tallyhoop.games.models import GameStatus, ResultType
 from tallyhoop.games.summary import GameSummary
 from tallyhoop.scoring.rules import format_period_label
 
 
-def format_day(day: date) -> str:
-    return f"{day:%a, %b} {day.day}"
-
-
 def format_start_time(game: GameSummary) -> str:
-    start = _get_local_start(game)
-    return f"{start.hour % 12 or 12}:{start:%M %p %Z}"
+    return format_time_of_day(_get_local_start(game))
 
 
 def format_start_day(game: GameSummary) -> str:
