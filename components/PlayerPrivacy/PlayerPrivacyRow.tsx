@@ -10,7 +10,7 @@ export function PlayerPrivacyRow({ title }: { title: string }) {
       <ListRow
         icon="shield-checkmark-outline"
         title={title}
-        description="Show only their jersey number, or hide them"
+        description="Show only a number, or hide them"
         onPress={() => router.push('/player-privacy')}
       />
     </ListGroup>
