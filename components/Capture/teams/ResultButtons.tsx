@@ -62,7 +62,7 @@ export function ResultButtons(props: ResultButtonsProps) {
 const useStyles = createStyles(({ colors, isDark }) => ({
   row: { flex: 1, flexDirection: 'row', gap: 3 },
   made: {
-    flex: 2,
+    flex: 1,
     minWidth: CONSOLE_TARGET_SIZE,
     alignItems: 'center',
     borderRadius: radius.md,
@@ -74,7 +74,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   jersey: { minWidth: 36 },
   texts: { flex: 1 },
   miss: {
-    flex: 1,
+    width: '32%',
     minWidth: CONSOLE_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
