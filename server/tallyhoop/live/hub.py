@@ -20,7 +20,8 @@ from tallyhoop.live.view import GameView
 from tallyhoop.settings import Settings
 
 VERSION_CHECK_INTERVAL_SECONDS = 2
-DATABASE_TIMEOUT_SECONDS = 10
+# Long, because the check queues behind requests, and closing streams in a burst adds to it.
+DATABASE_TIMEOUT_SECONDS = 30
 DOCUMENT_CACHE_SIZE = 500
 
 logger = structlog.get_logger()
