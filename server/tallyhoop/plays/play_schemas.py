@@ -65,12 +65,13 @@ class NewPlay(PlayFields):
     def find_invalid_field(self) -> str | None:
         """Name the first field that is missing or forbidden for the play's type."""
         is_void = self.type == PlayType.VOID
+        is_adjustment = self.type == PlayType.SCORE_ADJUSTMENT
         validity_by_field = {
             "teamId": self.team_id is not None or self.type in TEAMLESS_TYPES,
             "playerId": self.player_id is not None or self.type not in SUBSTITUTION_TYPES,
             "x": self.x is not None or self.y is None,
             "y": self.y is not None or self.x is None,
-            "pointDelta": bool(self.point_delta) == (self.type == PlayType.SCORE_ADJUSTMENT),
+            "pointDelta": bool(self.point_delta) if is_adjustment else self.point_delta is None,
             "targetPlayId": (self.target_play_id is not None) == is_void,
             "replacesPlayId": not (self.replaces_play_id and is_void),
             "insertAfterPlayId": not (

@@ -11,7 +11,6 @@ from tallyhoop.games.summary import GameSummary, build_game_summary
 from tallyhoop.plays import devices, finalization, scorer_games, upload
 from tallyhoop.plays.dependencies import LockedOwnedGame, LockedScorableGame, lock_scorable_game
 from tallyhoop.plays.schemas import (
-    ClockUpdate,
     FinalizePreview,
     FinalizeRequest,
     GameLog,
@@ -22,7 +21,6 @@ from tallyhoop.plays.schemas import (
     ReopenRequest,
     ScorerGame,
     TakeOver,
-    Tracking,
 )
 from tallyhoop.schemas import Page
 
@@ -51,22 +49,6 @@ def get_game_log(
     session: DatabaseSession,
 ) -> GameLog:
     return scorer_games.load_game_log(session, game=game, user=user, query=query)
-
-
-@router.put("/games/{game_id}/clock")
-def set_game_clock(
-    clock: ClockUpdate, game: LockedScorableGame, session: DatabaseSession
-) -> GameSummary:
-    upload.set_clock(session, game=game, clock=clock)
-    return build_game_summary(game)
-
-
-@router.put("/games/{game_id}/tracking")
-def set_game_tracking(
-    tracking: Tracking, game: LockedScorableGame, session: DatabaseSession
-) -> GameSummary:
-    upload.set_tracking(session, game=game, tracking=tracking)
-    return build_game_summary(game)
 
 
 @router.get("/me/games")

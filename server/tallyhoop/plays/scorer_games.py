@@ -14,12 +14,12 @@ from tallyhoop.games.summary import build_game_summary, select_games
 from tallyhoop.organizations.access import select_owned_organization_ids
 from tallyhoop.orm import get_current_time
 from tallyhoop.pagination import load_page
-from tallyhoop.players.identity import get_scorer_name
+from tallyhoop.players.identity import get_scorer_name, is_hidden
 from tallyhoop.plays.devices import list_devices, record_device_sync
 from tallyhoop.plays.log import count_plays
 from tallyhoop.plays.models import Play
 from tallyhoop.plays.play_schemas import StoredPlay
-from tallyhoop.plays.roster import Roster, get_jersey_sort_key, load_rosters
+from tallyhoop.plays.roster import Roster, RosterEntry, get_jersey_sort_key, load_rosters
 from tallyhoop.plays.schemas import GameLog, GameLogQuery, ScorerGame, ScorerPlayer
 from tallyhoop.schemas import Page, PageQuery
 
@@ -78,14 +78,23 @@ def _build_scorer_games(session: Session, user: User, games: Sequence[Game]) -> 
             **dict(build_game_summary(game)),
             rules=game.rules,
             tracks_substitutions=game.tracks_substitutions,
-            players=_build_scorer_players(rosters[game.id]),
+            players=_build_scorer_players(game, rosters[game.id]),
             is_operator=game.organization_id in owned_ids,
         )
         for game in games
     ]
 
 
-def _build_scorer_players(roster: Roster) -> list[ScorerPlayer]:
+def _is_listed(game: Game, entry: RosterEntry) -> bool:
+    """List everyone who is in the game's log, and the rest of the rosters that may be scored."""
+    if entry.game_jersey is not None:
+        return True
+    if entry.player.team_id in game.revoked_team_ids:
+        return not is_hidden(entry.player)
+    return entry.player.deleted_at is None
+
+
+def _build_scorer_players(game: Game, roster: Roster) -> list[ScorerPlayer]:
     players = (
         ScorerPlayer(
             id=entry.player.id,
@@ -95,6 +104,6 @@ def _build_scorer_players(roster: Roster) -> list[ScorerPlayer]:
             is_removed=entry.player.deleted_at is not None,
         )
         for entry in roster.values()
-        if entry.player.deleted_at is None or entry.game_jersey is not None
+        if _is_listed(game, entry)
     )
     return sorted(players, key=lambda player: (get_jersey_sort_key(player.jersey), player.id))

@@ -16,11 +16,9 @@ from tallyhoop.plays.play_schemas import NewPlay
 from tallyhoop.plays.review import BatchReview, review_plays
 from tallyhoop.plays.roster import apply_roster_change, save_game_jerseys
 from tallyhoop.plays.schemas import (
-    ClockUpdate,
     PlayBatch,
     PlayBatchResult,
     RosterChange,
-    Tracking,
     UploadResult,
     UploadStatus,
 )
@@ -51,7 +49,7 @@ def upload_batch(session: Session, *, game: Game, user: User, batch: PlayBatch) 
         _store_plays(session, locked, user, review)
 
     is_roster_changed = any(result.status == UploadStatus.ACCEPTED for result in roster_results)
-    is_state_changed = _apply_state(game, batch)
+    is_state_changed = sender_id not in retired_ids and _apply_state(game, batch)
     if review.accepted_plays or is_roster_changed or is_state_changed:
         plays = resolve_log(locked.log)
         if is_roster_changed or not _is_append(previous_plays, plays):
@@ -70,19 +68,6 @@ def upload_batch(session: Session, *, game: Game, user: User, batch: PlayBatch) 
         status=game.status,
         server_time=get_current_time(),
     )
-
-
-def set_clock(session: Session, *, game: Game, clock: ClockUpdate) -> None:
-    require_not_final(game)
-    if apply_clock(game, clock):
-        _publish_state(session, game)
-        record_clock_alerts(session, game=game)
-
-
-def set_tracking(session: Session, *, game: Game, tracking: Tracking) -> None:
-    require_not_final(game)
-    if apply_tracking(game, tracking):
-        _publish_state(session, game)
 
 
 def _get_sender_id(batch: PlayBatch) -> str | None:
@@ -137,8 +122,3 @@ def _apply_state(game: Game, batch: PlayBatch) -> bool:
 
 def _is_append(previous_plays: Sequence[LogEntry], plays: Sequence[LogEntry]) -> bool:
     return plays[: len(previous_plays)] == previous_plays
-
-
-def _publish_state(session: Session, game: Game) -> None:
-    locked = load_locked_game(session, game=game)
-    publish_change(session, game=game, plays=resolve_log(locked.log), roster=locked.roster)

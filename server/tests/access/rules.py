@@ -41,8 +41,6 @@ EVENT = {
 }
 GAME = {"homeTeamId": "{team_id}", "awayOpponent": {"name": "Eagles"}, "startAt": START_AT}
 RESULT = {"resultType": "forfeit", "homeScore": 2, "awayScore": 0}
-CLOCK = {"period": 1, "clockSec": 100, "isRunning": False, "deviceTs": START_AT}
-TRACKING = {"tracksClock": True, "tracksSubstitutions": False}
 TAKE_OVER = {"deviceId": "phone", "retiredDeviceId": "tablet"}
 SIGN_IN = {"code": "c", "codeVerifier": "v" * 43, "redirectUri": "app:/auth", "nonce": "n" * 16}
 SCHEDULE_FILE = b"Date,Time,Court,Home,Away\n2027-01-09,5:00 PM,Court 2,Owls,Bears"
@@ -172,8 +170,6 @@ GAME_RULES = {
     "DELETE /games/{game_id}/scorer-code": Rule(OPERATOR),
     "POST /games/{game_id}/plays": Rule(SCORERS, {"plays": []}),
     "GET /games/{game_id}/log": Rule(SCORERS),
-    "PUT /games/{game_id}/clock": Rule(SCORERS, CLOCK),
-    "PUT /games/{game_id}/tracking": Rule(SCORERS, TRACKING),
     "POST /games/{game_id}/take-over": Rule(SCORERS, TAKE_OVER),
     "GET /games/{game_id}/finalize": Rule(SCORERS),
     "POST /games/{game_id}/finalize": Rule(SCORERS, {"playCount": 1}),

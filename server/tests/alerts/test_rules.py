@@ -54,7 +54,7 @@ def test_close_finish_is_sent_once_per_game(device, team, deliver_pushes):
 def test_clock_update_can_start_a_close_finish(device, team, worker, deliver_pushes):
     device.record("fg2_made", team=team, period=4, clock_sec=130)
 
-    device.request("PUT", "clock", json=device.build_clock(period=4, clock_sec=102))
+    device.upload(clock=device.build_clock(period=4, clock_sec=102))
 
     assert deliver_pushes() == ["Tip-off", "Close finish"]
     assert worker.push_gateway.pushes[-1].body == (

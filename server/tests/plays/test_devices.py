@@ -48,6 +48,17 @@ def test_retired_device_has_only_its_new_plays_rejected(device, phone, home_play
     assert get_outcomes(reply["results"]) == ["duplicate", "device_retired"]
 
 
+def test_retired_device_changes_neither_clock_nor_tracking(device, phone):
+    phone.upload()
+    take_over(device, phone)
+
+    tracking = {"tracksClock": False, "tracksSubstitutions": False}
+    phone.upload(clock=phone.build_clock(period=2), tracking=tracking)
+
+    box = device.get_box()
+    assert (box["clock"], box["tracksClock"]) == (None, True)
+
+
 def test_retired_device_can_resend_after_review(device, phone, home_player):
     phone.upload()
     take_over(device, phone)

@@ -44,6 +44,14 @@ def test_query_count_does_not_grow_with_the_list(app, client, factory, operator,
     assert count_queries(app, lambda: list_game_ids(client, operator)) == query_count
 
 
+def test_hidden_player_of_a_team_that_revoked_its_grant_is_not_listed(device, factory, game, team):
+    factory.create_player(team, privacy_mode=PrivacyMode.HIDDEN)
+    game.revoked_team_ids = [team.id]
+    factory.save(game)
+
+    assert device.get_log()["game"]["players"] == []
+
+
 def test_scorer_sees_restricted_players_by_jersey(device, factory, game, home_player):
     factory.create_player(game.home_team, jersey="7", privacy_mode=PrivacyMode.JERSEY_ONLY)
     factory.create_player(game.home_team, jersey="9", privacy_mode=PrivacyMode.HIDDEN)

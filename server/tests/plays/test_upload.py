@@ -70,6 +70,7 @@ def test_action_is_rejected_whole_and_blocks_no_other(device, home_player):
         ("foul", {"device_ts": "9999-12-31T23:59:59-10:00"}, "deviceTs"),
         ("foul", {"team_id": None}, "teamId"),
         ("foul", {"point_delta": 2}, "pointDelta"),
+        ("fg2_made", {"point_delta": 0}, "pointDelta"),
         ("foul", {"target_play_id": uuid4()}, "targetPlayId"),
         ("fg2_made", {"x": 1.5, "y": 0.5}, "x"),
         ("fg2_made", {"x": 0.5}, "y"),
