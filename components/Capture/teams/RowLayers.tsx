@@ -18,13 +18,13 @@ function SuggestionOutline({ target }: { target: Target }) {
 
 /**
  * Shows a row's button, or its Made and Miss buttons while a shot waits for its result. Both stay
- * mounted and laid out, one above the other, because every row switches on each shot.
+ * mounted and fill the parent, one above the other, because every row switches on each shot.
  */
 export function RowLayers({ target, button, resultButtons }: RowLayersProps) {
   const styles = useStyles();
   const isSplit = useConsole(({ entry }) => isAwaitingResult(entry, target));
   return (
-    <View style={styles.layers}>
+    <>
       <View aria-hidden={isSplit} style={styles.buttonLayer}>
         {button}
         <SuggestionOutline target={target} />
@@ -32,7 +32,7 @@ export function RowLayers({ target, button, resultButtons }: RowLayersProps) {
       <View aria-hidden={!isSplit} style={isSplit ? styles.frontLayer : styles.backLayer}>
         {resultButtons}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -46,7 +46,6 @@ const useStyles = createStyles(({ colors }) => {
     borderRadius: radius.md,
   } as const;
   return {
-    layers: { flex: 1 },
     buttonLayer: { ...layer, zIndex: 1 },
     frontLayer: { ...layer, zIndex: 2 },
     backLayer: { ...layer, zIndex: 0 },

@@ -14,7 +14,11 @@ type SyncAlertContent = {
 export function useSyncAlert(openSheet: () => void): SyncAlertContent | null {
   const gameQueue = useGameQueue();
   const { requireSignIn } = useSession();
-  const sync = useLocalGame((game) => game.sync);
+  // Selected narrowly, because `sync` itself changes with every play that is recorded or sent.
+  const saveFailure = useLocalGame(({ sync }) =>
+    sync.state === 'saveFailed' ? describeSync(sync).explanation : null,
+  );
+  const isSignInRequired = useLocalGame(({ sync }) => sync.state === 'signInRequired');
   const refusal = useLocalGame(({ syncError }) =>
     isRefusal(syncError) ? syncError.message : null,
   );
@@ -22,11 +26,11 @@ export function useSyncAlert(openSheet: () => void): SyncAlertContent | null {
     devices.some((device) => device.deviceId === deviceId && device.isRetired),
   );
 
-  if (sync.state === 'saveFailed') {
+  if (saveFailure) {
     const action = { label: 'Try again', onPress: () => void gameQueue.store.saveRecord() };
-    return { tone: 'error', message: describeSync(sync).explanation, action };
+    return { tone: 'error', message: saveFailure, action };
   }
-  if (sync.state === 'signInRequired') {
+  if (isSignInRequired) {
     const message = 'Your sign-in has run out. Plays are saved here until you sign in again.';
     return { tone: 'warning', message, action: { label: 'Sign in', onPress: requireSignIn } };
   }
