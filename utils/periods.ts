@@ -15,6 +15,11 @@ export function getPeriodName(period: number, periodCount: number): string {
   return period > periodCount ? label : `${label} ${PERIOD_NOUNS[periodCount] ?? 'period'}`;
 }
 
+/** The period's name inside a sentence, where "overtime" has no capital. */
+export function getInlinePeriodName(period: number, periodCount: number): string {
+  return period === periodCount + 1 ? 'overtime' : getPeriodName(period, periodCount);
+}
+
 /** "Halftime" or "End 3rd": the break that follows `period`. */
 export function getBreakLabel(period: number, periodCount: number): string {
   return period * 2 === periodCount ? 'Halftime' : `End ${getPeriodLabel(period, periodCount)}`;

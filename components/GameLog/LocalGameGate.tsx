@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { use, useEffect, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
@@ -32,6 +33,7 @@ function UnavailableState({ error, onRetry }: { error: ApiError; onRetry: () => 
         icon="lock-closed-outline"
         title="You’re not a scorer for this game"
         message="Ask its organizer to add you, or for a scorer code."
+        action={{ label: 'Enter a scorer code', onPress: () => router.replace('/join') }}
       />
     );
   }

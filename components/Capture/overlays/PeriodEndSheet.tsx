@@ -5,7 +5,7 @@ import { useOpenFinalize } from '@/hooks/Capture/useOpenFinalize';
 import { usePeriod } from '@/hooks/Capture/usePeriod';
 import { useGameActions } from '@/hooks/Scoring/useLocalGame';
 import { playHaptic } from '@/services/haptics';
-import { getPeriodName } from '@/utils/periods';
+import { getInlinePeriodName } from '@/utils/periods';
 
 import { ScoreSteppers } from './ScoreSteppers';
 import { useScoreCheck } from './useScoreCheck';
@@ -15,12 +15,11 @@ export function PeriodEndSheet({ onClose }: { onClose: () => void }) {
   const actions = useGameActions();
   const dispatch = useDispatch();
   const openFinalize = useOpenFinalize();
-  const { period, periodCount, name, canEndGame } = usePeriod();
+  const { period, periodCount, canEndGame } = usePeriod();
   const scoreCheck = useScoreCheck();
   const isTied = scoreCheck.scores.away === scoreCheck.scores.home;
   const answer = scoreCheck.hasDifference ? 'Adjust and' : 'Yes,';
-  const nextPeriodName =
-    period === periodCount ? 'overtime' : getPeriodName(period + 1, periodCount);
+  const nextPeriodName = getInlinePeriodName(period + 1, periodCount);
 
   function startNextPeriod() {
     // The adjustment comes first, so that it counts in the period that is ending.
@@ -53,7 +52,7 @@ export function PeriodEndSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       isOpen
       onClose={onClose}
-      title={`End of ${name}`}
+      title={`End of ${getInlinePeriodName(period, periodCount)}`}
       subtitle="Does the scoreboard agree? If not, match it here."
       footer={footer}
     >
