@@ -37,6 +37,8 @@ class Database:
             pool_pre_ping=True,
             # Parameters hold children's names, and exceptions are logged.
             hide_parameters=True,
+            # Reusing the latest connection keeps its prepared statements and caches warm.
+            pool_use_lifo=True,
             connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
         )
         # Without this bound, a burst deadlocks: requests that hold a connection wait for a

@@ -44,19 +44,21 @@ def _list_visible_averages(session: Session, event_id: UUID) -> list[RowMapping]
     averages = session.execute(
         select(
             PlayerGameTotals.player_id,
+            PlayerGameTotals.team_id,
             func.count().label("games_played"),
             *(func.avg(getattr(PlayerGameTotals, name)).label(name) for name in STAT_NAMES),
         )
         .join(Game, Game.id == PlayerGameTotals.game_id)
         .where(Game.event_id == event_id)
-        .group_by(PlayerGameTotals.player_id)
+        .group_by(PlayerGameTotals.player_id, PlayerGameTotals.team_id)
     )
     averages_by_id = {row["player_id"]: row for row in averages.mappings()}
-    # As a join, PostgreSQL overestimates the number of players and scans their whole table.
+    # Given a join or a long list of player ids, PostgreSQL scans the whole table of players.
+    team_ids = {row["team_id"] for row in averages_by_id.values()}
     visible_ids = session.scalars(
-        select_visible_players().with_only_columns(Player.id).where(Player.id.in_(averages_by_id))
+        select_visible_players().with_only_columns(Player.id).where(Player.team_id.in_(team_ids))
     )
-    return [averages_by_id[player_id] for player_id in visible_ids]
+    return [averages_by_id[player_id] for player_id in visible_ids if player_id in averages_by_id]
 
 
 def _rank_averages(averages: list[RowMapping], stat_name: str) -> list[RowMapping]:

@@ -1,6 +1,6 @@
 from functools import cache
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, literal, select
 from sqlalchemy.orm import contains_eager
 
 from tallyhoop.browse.schemas import VisiblePlayer
@@ -12,6 +12,9 @@ from tallyhoop.teams.models import Team
 @cache
 def select_visible_players() -> Select[Player, Team]:
     """Select the players who may have a public row or page, each with their team."""
+    # As a parameter, it makes the prepared statement's generic plan expect almost no rows to pass,
+    # and that plan visits every profile.
+    hidden_mode = literal(PrivacyMode.HIDDEN, PlayerProfile.privacy_mode.type, literal_execute=True)
     return (
         select(Player, Team)
         .join(Player.profile)
@@ -20,7 +23,7 @@ def select_visible_players() -> Select[Player, Team]:
         .where(
             Player.deleted_at.is_(None),
             Team.deleted_at.is_(None),
-            PlayerProfile.privacy_mode != PrivacyMode.HIDDEN,
+            PlayerProfile.privacy_mode != hidden_mode,
         )
     )
 

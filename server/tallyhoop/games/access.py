@@ -1,8 +1,9 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyhoop.accounts.models import User
@@ -24,11 +25,13 @@ def involves_teams(team_ids: Sequence[UUID] | Select[UUID]) -> ColumnElement[boo
 
 def is_open_to_scorer_codes() -> ColumnElement[bool]:
     """Filter on `Game`: a scorer code, and the assignments that it granted, still apply."""
-    now = get_current_time()
     return (
         (Game.status == GameStatus.LIVE)
-        | ((Game.status == GameStatus.SCHEDULED) & (Game.start_at > now - UNPLAYED_GRACE_PERIOD))
-        | (Game.finalized_at > now - FINAL_GRACE_PERIOD)
+        | (
+            (Game.status == GameStatus.SCHEDULED)
+            & (Game.start_at > _bind_time_ago(UNPLAYED_GRACE_PERIOD))
+        )
+        | (Game.finalized_at > _bind_time_ago(FINAL_GRACE_PERIOD))
     )
 
 
@@ -64,11 +67,25 @@ def get_owned_game_or_raise(session: Session, *, user: User, game_id: UUID) -> G
 
 
 def get_scorable_game_or_raise(session: Session, *, user: User, game_id: UUID) -> Game:
-    statement = select_games().add_columns(is_scorable_by(user)).where(Game.id == game_id)
-    row = session.execute(statement).one_or_none()
+    statement = _select_game_with_access(user.id, user.email)
+    row = session.execute(statement, {"game_id": game_id}).one_or_none()
     if row is None:
         raise NotFoundError("game")
     game: Game = row[0]
     if not row[1]:
         raise ForbiddenError("not_scorer", "You are not assigned to score this game.")
     return game
+
+
+@lru_cache(maxsize=1024)
+def _select_game_with_access(user_id: UUID, email: str | None) -> Select[Game, bool]:
+    """Cached because every upload runs it, and building it takes longer than running it."""
+    is_scorable = is_scorable_by(User(id=user_id, email=email))
+    return select_games().add_columns(is_scorable).where(Game.id == bindparam("game_id"))
+
+
+def _bind_time_ago(duration: timedelta) -> ColumnElement[datetime]:
+    """The time is read at each execution, so a statement that uses it can be cached."""
+    return bindparam(
+        None, callable_=lambda: get_current_time() - duration, type_=Game.start_at.type
+    )

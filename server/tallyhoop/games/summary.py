@@ -95,7 +95,7 @@ def build_game_clock(game: Game) -> GameClock | None:
 
 
 def build_game_summary(game: Game) -> GameSummary:
-    summary = GameSummary.model_validate(game)
+    summary = GameSummary.model_validate(game, by_alias=False, by_name=True)
     summary.clock = build_game_clock(game)
     summary.away_team.color = get_distinct_color(
         game.away_team.color, opponent_color=game.home_team.color

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from tallyhoop.games.models import GameStatus
+from tallyhoop.games.access import UNPLAYED_GRACE_PERIOD
+from tallyhoop.games.models import GameStatus, ScorerAssignment, ScorerCode
 from tallyhoop.orm import get_current_time
 from tallyhoop.players.models import PrivacyMode
 from tests.support.queries import count_queries
@@ -80,3 +81,15 @@ def test_log_names_the_scorer_that_the_server_saw(device, operator, home_player)
     device.record("stl", home_player, scorer_name="Somebody Else")
 
     assert device.get_log()["plays"][0]["scorerName"] == operator.display_name
+
+
+def test_scorer_code_expires_between_two_requests(client, factory, game, time_machine):
+    game.start_at = get_current_time()
+    scorer = factory.create_user()
+    code = factory.save(ScorerCode(game_id=game.id))
+    factory.save(ScorerAssignment(game_id=game.id, user_id=scorer.id, scorer_code_id=code.id))
+    assert client.get(f"/games/{game.id}/log", user=scorer).status_code == 200
+
+    time_machine.move_to(game.start_at + UNPLAYED_GRACE_PERIOD + timedelta(hours=1))
+
+    assert client.get(f"/games/{game.id}/log", user=scorer).status_code == 403
