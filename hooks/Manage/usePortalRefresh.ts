@@ -2,22 +2,23 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useAssignedGames } from '@/hooks/Scoring/useAssignedGames';
+import { useSession } from '@/contexts/SessionContext';
+import { scoringKeys } from '@/hooks/Scoring/scoringKeys';
 
 import { manageKeys } from './manageKeys';
 
 /** Refetches the portal whenever its tab regains focus, and returns the same refresh for a pull. */
 export function usePortalRefresh(): () => Promise<unknown> {
   const queryClient = useQueryClient();
-  const { refetch: refetchAssignedGames } = useAssignedGames();
+  const userId = useSession().user?.id;
 
   const refreshPortal = useCallback(() => {
     const options = { cancelRefetch: false };
     return Promise.all([
       queryClient.invalidateQueries({ queryKey: manageKeys.all }, options),
-      refetchAssignedGames(options),
+      queryClient.invalidateQueries({ queryKey: scoringKeys.assignedGames(userId) }, options),
     ]);
-  }, [queryClient, refetchAssignedGames]);
+  }, [queryClient, userId]);
 
   useFocusEffect(useCallback(() => void refreshPortal(), [refreshPortal]));
   return refreshPortal;
