@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from dev import databases
 from tallyhoop.app import create_app
+from tallyhoop.database import Database
 from tallyhoop.models import metadata
 from tallyhoop.settings import Settings
 from tests.support.clients import ApiClient
@@ -64,6 +65,13 @@ def settings(database_url, empty_database, redis_key_prefix):
         oidc_issuer="http://127.0.0.1/identity-provider",
         oidc_client_id="tallyhoop-test",
     )
+
+
+@pytest.fixture
+def database(settings):
+    database = Database(settings)
+    yield database
+    database.engine.dispose()
 
 
 @pytest.fixture

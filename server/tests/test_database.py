@@ -1,13 +1,6 @@
 import pytest
 
-from tallyhoop.database import Database, emit_after_commit
-
-
-@pytest.fixture
-def database(settings):
-    database = Database(settings)
-    yield database
-    database.engine.dispose()
+from tallyhoop.database import emit_after_commit
 
 
 @pytest.fixture

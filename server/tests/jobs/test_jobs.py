@@ -5,19 +5,11 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from tallyhoop.database import Database
 from tallyhoop.jobs.models import Job, JobKind
 from tallyhoop.jobs.service import DueJob, list_due_jobs, run_job, schedule_job
 from tallyhoop.organizations.models import Organization, ProgramType
 
 KIND = JobKind.BUILD_STAT_SHEET
-
-
-@pytest.fixture
-def database(settings):
-    database = Database(settings)
-    yield database
-    database.engine.dispose()
 
 
 @pytest.fixture
