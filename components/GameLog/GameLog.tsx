@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/tokens';
-import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useDeferredLocalGame, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { LogRow } from '@/services/playQueue/types';
 
 import { LogRowSheet } from './corrections/LogRowSheet';
@@ -13,8 +12,6 @@ import { LogRowView } from './LogRowView';
 import { NewRowHighlight } from './NewRowHighlight';
 
 const DRAW_DISTANCE = 100;
-/** Lets a tap's result paint first, and merges the changes of a quick upload into one render. */
-const ROWS_DEBOUNCE_MS = 50;
 // Anchoring would hold the previous top row in view and leave a new one above the edge.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -53,9 +50,7 @@ function LogList({ rows, onRowPress }: { rows: LogRow[]; onRowPress: (row: LogRo
 
 /** Every entry of the game's log, newest first. A row opens its corrections. */
 export function GameLog({ style }: { style?: StyleProp<ViewStyle> }) {
-  const latestRows = useLocalGame((game) => game.logRows);
-  // Deferred, so that a tap can interrupt the list's render.
-  const rows = useDeferredValue(useDebouncedValue(latestRows, ROWS_DEBOUNCE_MS));
+  const rows = useDeferredLocalGame().getLogRows();
   const [selectedRow, setSelectedRow] = useState<LogRow | null>(null);
   return (
     <View role="group" aria-label="Play log" style={[styles.log, style]}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '@/constants/tokens';
-import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useDeferredLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { LogRow } from '@/services/playQueue/types';
 
 import { LogRowSheet } from './corrections/LogRowSheet';
@@ -11,12 +11,12 @@ import { NewRowHighlight } from './NewRowHighlight';
 
 /** The log's newest entry, for a layout that has no room for the list. */
 export function LatestPlayRow() {
-  const row = useLocalGame((game) => game.logRows.at(-1));
-  const rowCount = useLocalGame((game) => game.logRows.length);
+  const rows = useDeferredLocalGame().getLogRows();
+  const row = rows.at(-1);
   const [selectedRow, setSelectedRow] = useState<LogRow | null>(null);
   return (
     <View role="group" aria-label="Latest play" style={styles.container}>
-      {row && <NewRowHighlight rowCount={rowCount} />}
+      {row && <NewRowHighlight rowCount={rows.length} />}
       {row && <LogRowView row={row} hasDetail={false} onPress={setSelectedRow} />}
       <LogRowSheet row={selectedRow} onClose={() => setSelectedRow(null)} />
     </View>

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
-import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useDeferredLocalGame } from '@/hooks/Scoring/useLocalGame';
 
 import { describeSync } from './sync/describeSync';
 import { SyncSheet } from './SyncSheet';
@@ -16,7 +16,7 @@ type SyncIndicatorProps = { variant: 'tile' | 'header'; style?: StyleProp<ViewSt
 
 export function SyncIndicator({ variant, style }: SyncIndicatorProps) {
   const styles = useStyles();
-  const { icon, color, label, shortLabel } = describeSync(useLocalGame((game) => game.sync));
+  const { icon, color, label, shortLabel } = describeSync(useDeferredLocalGame().sync);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -6,18 +6,23 @@ import type { ConsoleState, ConsoleStore } from '@/store/consoleStore';
 
 export const ConsoleContext = createContext<ConsoleStore | null>(null);
 
-export function useConsole<Selection>(select: (state: ConsoleState) => Selection): Selection {
-  return useStore(useRequiredContext(ConsoleContext, 'ConsoleContext'), select);
+function useConsoleContext(): ConsoleStore {
+  return useRequiredContext(ConsoleContext, 'ConsoleContext');
 }
 
+export function useConsole<Selection>(select: (state: ConsoleState) => Selection): Selection {
+  return useStore(useConsoleContext(), select);
+}
+
+// The store's functions never change, so these hooks need no subscription.
 export function useDispatch() {
-  return useConsole((state) => state.dispatch);
+  return useConsoleContext().getInitialState().dispatch;
 }
 
 export function useOpenOverlay() {
-  return useConsole((state) => state.openOverlay);
+  return useConsoleContext().getInitialState().openOverlay;
 }
 
 export function useCloseOverlay() {
-  return useConsole((state) => state.closeOverlay);
+  return useConsoleContext().getInitialState().closeOverlay;
 }

@@ -13,6 +13,8 @@ export class GameQueue {
   readonly sync: GameSync;
   readonly actions: GameActions;
   private readonly selectLocalGame: (state: GameQueueState) => LocalGame | null;
+  private readonly listeners = new Set<() => void>();
+  private notifiedGame: LocalGame | null = null;
   private selection: { state: GameQueueState; localGame: LocalGame | null } | undefined;
 
   constructor(context: QueueContext, gameId: string, storedRecord: GameRecord) {
@@ -21,7 +23,14 @@ export class GameQueue {
     this.sync = new GameSync(context, gameId, this.store);
     this.actions = createGameActions(context, new ActionRecorder(context, this.store, this.sync));
     this.selectLocalGame = createLocalGameSelector(context.deviceId);
+    this.store.state.subscribe(() => this.notifyListeners());
   }
+
+  /** Calls `listener` when `getLocalGame` has a new result, which most store changes do not cause. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
 
   /** Returns null until the game has been downloaded. */
   getLocalGame(): LocalGame | null {
@@ -58,6 +67,14 @@ export class GameQueue {
     const { outbox } = this.store.getRecord();
     if (this.sync.isWatched() || outbox.some(isUnsent)) return;
     await this.store.updateRecord({ ...EMPTY_RECORD, outbox: outbox.filter(isRefused) });
+  }
+
+  private notifyListeners(): void {
+    if (this.listeners.size === 0) return;
+    const localGame = this.getLocalGame();
+    if (localGame === this.notifiedGame) return;
+    this.notifiedGame = localGame;
+    this.listeners.forEach((listener) => listener());
   }
 
   private updateActions(actions: QueuedAction[], changes: Partial<QueuedAction>): Promise<void> {

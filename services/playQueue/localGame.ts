@@ -12,7 +12,7 @@ import {
   getLocalTracking,
   UNSET_CLOCK_TS,
 } from './localState';
-import { buildLogRows, reuseRows } from './logRows';
+import { createLogRowsCache, type LogRowsCache } from './logRows';
 import { isRefused } from './outbox';
 import { getSyncStatus, isDurable } from './syncStatus';
 import type { GameQueueState, LocalGame, LoggedPlay, QueuedAction } from './types';
@@ -28,7 +28,8 @@ function isSameInput(left: DerivationInput, right: DerivationInput): boolean {
   );
 }
 
-function deriveFromLog({ game, log, actions }: DerivationInput, deviceId: string) {
+function deriveFromLog(input: DerivationInput, deviceId: string, getLogRows: LogRowsCache) {
+  const { game, log, actions } = input;
   const countedActions = actions.filter((action) => !isRefused(action));
   const clock = getLocalClock(game, countedActions);
   const tracking = getLocalTracking(game, countedActions);
@@ -68,7 +69,7 @@ function deriveFromLog({ game, log, actions }: DerivationInput, deviceId: string
       clock.deviceTs !== UNSET_CLOCK_TS,
     teams: derived.teams,
     activePlays: derived.activePlays,
-    logRows: buildLogRows(derived, actions, game.homeTeam.id),
+    getLogRows: () => getLogRows(derived, actions, game.homeTeam.id),
     storedPlayCount: log.length,
     undo: undoTarget && {
       verb: undoTarget.isRestore ? 'Redo' : 'Undo',
@@ -84,22 +85,20 @@ function deriveFromLog({ game, log, actions }: DerivationInput, deviceId: string
  * The log is derived again only when it changed, and every unchanged part keeps its reference.
  */
 export function createLocalGameSelector(deviceId: string) {
+  const getLogRows = createLogRowsCache();
   let previous: { input: DerivationInput; localGame: LocalGame } | undefined;
-
-  function deriveChanges(input: DerivationInput) {
-    if (previous && isSameInput(previous.input, input)) return previous.localGame;
-    const derived = deriveFromLog(input, deviceId);
-    return { ...derived, logRows: reuseRows(previous?.localGame.logRows ?? [], derived.logRows) };
-  }
 
   return function selectLocalGame(state: GameQueueState): LocalGame | null {
     const { game, log, outbox, draft } = state.record;
     if (!game) return null;
 
     const input = { game, log, actions: outbox.filter((action) => isDurable(action, state)) };
-    // replaceEqualDeep stops at equal references, so it skips the rows that were reused.
+    const derived =
+      previous && isSameInput(previous.input, input)
+        ? previous.localGame
+        : deriveFromLog(input, deviceId, getLogRows);
     const localGame = replaceEqualDeep(previous?.localGame, {
-      ...deriveChanges(input),
+      ...derived,
       starterIds: draft?.starterIds ?? [],
       sync: getSyncStatus(state),
       syncError: state.syncError,

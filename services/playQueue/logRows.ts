@@ -42,7 +42,7 @@ function isSameRow(left: LogRow, right: LogRow): boolean {
 }
 
 /** Reuses the rows that are plainly unchanged, which is cheaper than comparing them deeply. */
-export function reuseRows(previousRows: LogRow[], rows: LogRow[]): LogRow[] {
+function reuseRows(previousRows: LogRow[], rows: LogRow[]): LogRow[] {
   return rows.map((row, index) => {
     const previousRow = previousRows[index];
     return previousRow && isSameRow(previousRow, row) ? previousRow : row;
@@ -50,7 +50,7 @@ export function reuseRows(previousRows: LogRow[], rows: LogRow[]): LogRow[] {
 }
 
 /** Lists the entries of `log` in game order, with the refused ones of `actions` among them. */
-export function buildLogRows(
+function buildLogRows(
   log: ResolvedLog<LoggedPlay>,
   actions: readonly QueuedAction[],
   homeTeamId: string,
@@ -80,4 +80,17 @@ export function buildLogRows(
       score: scores.get(entry.id) ?? null,
     };
   });
+}
+
+export type LogRowsCache = typeof buildLogRows;
+
+/** Returns a `buildLogRows` that builds once per `log`, and keeps unchanged rows' references. */
+export function createLogRowsCache(): LogRowsCache {
+  let cachedLog: ResolvedLog<LoggedPlay> | undefined;
+  let rows: LogRow[] = [];
+  return function getLogRows(log, actions, homeTeamId) {
+    if (log !== cachedLog) rows = reuseRows(rows, buildLogRows(log, actions, homeTeamId));
+    cachedLog = log;
+    return rows;
+  };
 }

@@ -130,8 +130,8 @@ export type LocalGame = {
   starterIds: string[];
   teams: Record<Side, TeamState>;
   activePlays: Play[];
-  /** Every entry, oldest first. */
-  logRows: LogRow[];
+  /** Every entry, oldest first. Built on the first call, because a tap's result needs no rows. */
+  getLogRows: () => LogRow[];
   /** How many plays of the server's log this state includes. */
   storedPlayCount: number;
   clock: Clock;

@@ -142,7 +142,8 @@ test('starting without substitutions records no play', async () => {
   device.actions.startGame();
   await advanceTime();
 
-  expect(device.game).toMatchObject({ hasStarted: true, logRows: [] });
+  expect(device.game.hasStarted).toBe(true);
+  expect(device.game.getLogRows()).toEqual([]);
 });
 
 test('a new play leaves the references of unrelated state unchanged', async () => {
@@ -156,5 +157,5 @@ test('a new play leaves the references of unrelated state unchanged', async () =
   expect(after.teams.home.playerLines['home-12']).toBe(before.teams.home.playerLines['home-12']);
   expect(after.teams.away).toBe(before.teams.away);
   expect(after.rosters).toBe(before.rosters);
-  expect(after.logRows[0]).toBe(before.logRows[0]);
+  expect(after.getLogRows()[0]).toBe(before.getLogRows()[0]);
 });

@@ -15,7 +15,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const getGameKeys = (device: TestDevice) =>
   [...device.storage.values.keys()].filter((key) => key.includes(device.server.game.id));
-const getShownIds = (device: TestDevice) => device.game.logRows.map((row) => row.entry.id);
+const getShownIds = (device: TestDevice) => device.game.getLogRows().map((row) => row.entry.id);
 
 async function openOfflineConsole() {
   const device = await TestDevice.openConsole();
@@ -28,7 +28,7 @@ test('a play is not shown before it is written', async () => {
 
   device.actions.recordAction([buildDraft('foul')]);
 
-  expect(device.game.logRows).toEqual([]);
+  expect(device.game.getLogRows()).toEqual([]);
 });
 
 test('a failed write is reported', async () => {
@@ -38,7 +38,7 @@ test('a failed write is reported', async () => {
   await device.record(buildDraft('foul'));
 
   expect(device.game.sync).toMatchObject({ state: 'saveFailed', unsavedCount: 1 });
-  expect(device.game.logRows).toEqual([]);
+  expect(device.game.getLogRows()).toEqual([]);
 });
 
 test('failed writes are retried, and keep the order of the taps', async () => {
@@ -200,7 +200,7 @@ describe('pruning', () => {
 
     await device.gameQueue.sync.run();
 
-    expect(device.game.logRows).toHaveLength(2);
+    expect(device.game.getLogRows()).toHaveLength(2);
   });
 
   test('keeps a final game whose plays need review, however old', async () => {

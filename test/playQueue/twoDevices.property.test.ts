@@ -41,7 +41,12 @@ test('two faulty devices lose and double no play, and end with the server’s bo
     expect(storedIds.filter((id) => !enteredIds.includes(id))).toEqual([]);
     for (const { game } of devices) {
       expect(game.sync.state).toBe('sent');
-      expect(game.logRows.map((row) => row.entry.id).sort()).toEqual(storedIds);
+      expect(
+        game
+          .getLogRows()
+          .map((row) => row.entry.id)
+          .sort(),
+      ).toEqual(storedIds);
       expect(game.teams).toEqual(deriveServerGame(server).teams);
     }
   });

@@ -6,7 +6,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 const getActiveTypes = (device: TestDevice) => device.game.activePlays.map((play) => play.type);
-const getFirstPlay = (device: TestDevice) => device.game.logRows[0]?.subject as Play;
+const getFirstPlay = (device: TestDevice) => device.game.getLogRows()[0]?.subject as Play;
 
 async function pressUndo(device: TestDevice, pressCount = 1) {
   for (let count = 0; count < pressCount; count += 1) device.actions.undo();
@@ -18,7 +18,8 @@ test('there is nothing to undo in an empty log', async () => {
 
   await pressUndo(device);
 
-  expect(device.game).toMatchObject({ undo: null, logRows: [] });
+  expect(device.game.undo).toBeNull();
+  expect(device.game.getLogRows()).toEqual([]);
 });
 
 test.each([

@@ -51,7 +51,7 @@ describe('when the server commits a batch and the reply is lost', () => {
   test('the play is not shown as sent', async () => {
     const device = await loseReply();
 
-    expect(device.game.logRows.map((row) => row.syncState)).toEqual(['pending']);
+    expect(device.game.getLogRows().map((row) => row.syncState)).toEqual(['pending']);
   });
 
   test('the play exists once after the retry', async () => {
@@ -60,7 +60,7 @@ describe('when the server commits a batch and the reply is lost', () => {
     await advanceTime(MINUTE_MS);
 
     expect(getStoredTypes(device)).toEqual(['fg2_made']);
-    expect(device.game.logRows.map((row) => row.syncState)).toEqual(['synced']);
+    expect(device.game.getLogRows().map((row) => row.syncState)).toEqual(['synced']);
   });
 });
 
@@ -128,13 +128,13 @@ describe('plays that arrive after the game is final', () => {
   test('stay in the log and do not count', async () => {
     const { game } = await rejectPlays();
 
-    expect(game.logRows.map((row) => row.syncState)).toEqual(['rejected', 'rejected']);
+    expect(game.getLogRows().map((row) => row.syncState)).toEqual(['rejected', 'rejected']);
     expect(game.teams.home.totals.points).toBe(0);
   });
 
   test('are resent with the same ids and order', async () => {
     const device = await rejectPlays();
-    const expectedIds = device.game.logRows.map((row) => row.entry.id);
+    const expectedIds = device.game.getLogRows().map((row) => row.entry.id);
     device.server.game.status = 'live';
 
     await device.gameQueue.resendActions(device.game.reviewActions);
@@ -196,7 +196,7 @@ test('a device sends its plays again to a server that lost them', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(getStoredTypes(device)).toEqual(['stl', 'fg2_made', 'foul']);
-  expect(device.game.logRows).toHaveLength(3);
+  expect(device.game.getLogRows()).toHaveLength(3);
 });
 
 test.each([

@@ -21,7 +21,7 @@ type CorrectionMenuProps = {
 /** The original entry as it was recorded, then every entry that refers to it. */
 function History({ row }: { row: LogRow }) {
   const { id } = row.entry;
-  const laterRows = useLocalGame((game) => game.logRows).filter(
+  const laterRows = useLocalGame((game) => game.getLogRows()).filter(
     ({ kind, subject }) => kind !== 'play' && (subject.replacesPlayId ?? subject.id) === id,
   );
   if (laterRows.length === 0) return null;
@@ -41,7 +41,7 @@ function History({ row }: { row: LogRow }) {
 function VoidOptions({ row, onDone }: Omit<CorrectionMenuProps, 'onStep'>) {
   const actions = useGameActions();
   const { entry, isVoided } = row;
-  const actionPlays = useLocalGame((game) => game.logRows)
+  const actionPlays = useLocalGame((game) => game.getLogRows())
     .filter((other) => other.entry.actionId === entry.actionId && other.isVoided === isVoided)
     .map((other) => other.entry);
   const verb = isVoided ? 'Restore' : 'Void';

@@ -10,7 +10,7 @@ type LogRowSheetProps = { row: LogRow | null; onClose: () => void };
 export function LogRowSheet({ row, onClose }: LogRowSheetProps) {
   const playId = row && (row.subject.replacesPlayId ?? row.subject.id);
   const playRow = useLocalGame((game) =>
-    playId ? game.logRows.find(({ entry }) => entry.id === playId) : undefined,
+    playId ? game.getLogRows().find(({ entry }) => entry.id === playId) : undefined,
   );
   if (!row || !playRow) return null;
   if (row.syncState === 'rejected' || row.syncState === 'setAside') {

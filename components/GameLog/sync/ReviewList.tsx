@@ -19,8 +19,8 @@ import { getRowText } from '../describeLogRow';
 const PAGE_SIZE = 10;
 
 function describeAction({ plays, rosterChange }: QueuedAction, localGame: LocalGame) {
-  const { game, logRows, tracking } = localGame;
-  const row = logRows.find(({ entry }) => entry.id === plays[0]?.id);
+  const { game, tracking } = localGame;
+  const row = localGame.getLogRows().find(({ entry }) => entry.id === plays[0]?.id);
   if (!row) {
     const title = rosterChange?.jersey
       ? `Jersey #${rosterChange.jersey}`

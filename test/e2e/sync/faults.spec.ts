@@ -65,7 +65,12 @@ for (const [index, steps] of fc
     const box = await fetchBoxScore(operator, game.id);
     expect(storedIds).toEqual(expect.arrayContaining(shownIds));
     for (const { game: localGame } of devices) {
-      expect(localGame.logRows.map((row) => row.entry.id).sort()).toEqual(storedIds);
+      expect(
+        localGame
+          .getLogRows()
+          .map((row) => row.entry.id)
+          .sort(),
+      ).toEqual(storedIds);
       expect(describeLocalTeam(localGame.teams.home)).toEqual(describeServerTeam(box.home));
       expect(describeLocalTeam(localGame.teams.away)).toEqual(describeServerTeam(box.away));
     }

@@ -62,7 +62,7 @@ function setNetwork(device: SimulatedDevice, network: ValueOf<typeof networkArbi
 
 function editPlay(device: SimulatedDevice, edit: ValueOf<typeof editArbitrary>, rowIndex: number) {
   const { game, actions } = device;
-  const rows = game.logRows.filter((row) => row.kind === 'play' && row.entry.playerId);
+  const rows = game.getLogRows().filter((row) => row.kind === 'play' && row.entry.playerId);
   const play = rows[rowIndex % rows.length]?.subject;
   if (!play) return;
   if (edit === 'void') actions.voidPlays([play]);
@@ -103,7 +103,7 @@ export async function runSteps(
     const { outbox } = device.gameQueue.store.getRecord();
     outbox.flatMap(({ plays }) => plays).forEach((play) => enteredIds.add(play.id));
     if (delayMs !== null) await device.advanceTime(delayMs);
-    device.game.logRows.forEach((row) => shownIds.add(row.entry.id));
+    device.game.getLogRows().forEach((row) => shownIds.add(row.entry.id));
   }
   for (const device of devices) {
     setNetwork(device, 'up');
