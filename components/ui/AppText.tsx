@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import {
@@ -7,7 +7,8 @@ import {
   textVariants,
   type TextVariant,
 } from '@/constants/tokens';
-import { useTheme } from '@/contexts/ThemeContext';
+import { createStyles } from '@/contexts/ThemeContext';
+import { mapValues } from '@/utils/mapValues';
 
 import { getLineCenteringStyle } from './lineCentering';
 
@@ -20,9 +21,14 @@ type AppTextProps = TextProps & {
 };
 
 export function AppText({ variant = 'body', color = 'text', align, style, ...rest }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isDisplay = textVariants[variant].fontSize >= MIN_DISPLAY_FONT_SIZE;
-  const textStyle = [textVariants[variant], { color: colors[color], textAlign: align }, style];
+  const textStyle = [
+    variantStyles[variant],
+    colorStyles[color],
+    align && alignStyles[align],
+    style,
+  ];
   return (
     <Text
       maxFontSizeMultiplier={isDisplay ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
@@ -31,3 +37,11 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...res
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textVariants);
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,11 +1,12 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { radius } from '@/constants/tokens';
-import { createStyles, useTheme } from '@/contexts/ThemeContext';
+import { createStyles } from '@/contexts/ThemeContext';
+import { mapValues } from '@/utils/mapValues';
 
 import { ConsoleText } from './ConsoleText';
 
@@ -40,11 +41,10 @@ export type ConsoleButtonProps = {
 
 export function ConsoleButton(props: ConsoleButtonProps) {
   const { label, detail, icon, tone = 'plain', isCompact, isSelected, disabled } = props;
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   const enabledTone = isSelected ? 'inverse' : tone;
-  const { fill, border, content } = TONES[disabled ? 'disabled' : enabledTone];
-  const toneStyle = { backgroundColor: colors[fill], borderColor: colors[border] };
+  const shownTone = disabled ? 'disabled' : enabledTone;
+  const { content } = TONES[shownTone];
   const canWrap = !icon && !detail && label.includes(' ');
   return (
     <Touchable
@@ -52,7 +52,7 @@ export function ConsoleButton(props: ConsoleButtonProps) {
       aria-selected={isSelected}
       disabled={disabled}
       onPress={() => props.onPress()}
-      style={[styles.button, toneStyle, props.style]}
+      style={[styles.button, toneStyles[shownTone], props.style]}
     >
       {icon && <Icon name={icon} size={20} color={content} />}
       <ConsoleText
@@ -78,7 +78,14 @@ export function ConsoleButton(props: ConsoleButtonProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useToneStyles = createStyles(({ colors }) =>
+  mapValues(TONES, ({ fill, border }) => ({
+    backgroundColor: colors[fill],
+    borderColor: colors[border],
+  })),
+);
+
+const styles = StyleSheet.create({
   button: {
     minWidth: CONSOLE_TARGET_SIZE,
     minHeight: CONSOLE_TARGET_SIZE,
@@ -90,4 +97,4 @@ const useStyles = createStyles(() => ({
   },
   label: { fontSize: 15 },
   compactDetail: { fontSize: 11, lineHeight: 14 },
-}));
+});
