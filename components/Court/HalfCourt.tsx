@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import {
   StyleSheet,
   View,
@@ -14,23 +14,20 @@ import { createStyles } from '@/contexts/ThemeContext';
 import { getCourtLocation, type CourtLocation } from '@/utils/court';
 
 import { CourtLines } from './CourtLines';
-import { ShotMarker, type CourtShot } from './ShotMarker';
 
-type HalfCourtProps = {
+type HalfCourtProps = PropsWithChildren<{
   arc: ThreePointArc;
   label: string;
-  shots: readonly CourtShot[];
-  /** In feet. */
-  markerRadius?: number;
   /** The feet from the baseline that always show. A taller view shows more. */
   visibleDepth?: number;
   onPress?: (location: CourtLocation) => void;
   /** Sizes the view. Without it the court fills the width and keeps its proportions. */
   style?: StyleProp<ViewStyle>;
-};
+}>;
 
+/** Its children, such as ShotMarkers, are drawn over the lines, in feet. */
 export function HalfCourt(props: HalfCourtProps) {
-  const { arc, label, shots, markerRadius = 0.9, visibleDepth = COURT.depth, onPress } = props;
+  const { arc, label, visibleDepth = COURT.depth, onPress } = props;
   const styles = useStyles();
   const viewSize = useRef<{ width: number; height: number }>(null);
   const touchPoint = useRef<{ x: number; y: number }>(null);
@@ -66,9 +63,7 @@ export function HalfCourt(props: HalfCourtProps) {
           preserveAspectRatio="xMidYMin meet"
         >
           <CourtLines arc={arc} />
-          {shots.map((shot) => (
-            <ShotMarker key={shot.id} shot={shot} radius={markerRadius} />
-          ))}
+          {props.children}
         </Svg>
       </View>
     </View>

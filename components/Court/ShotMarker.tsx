@@ -4,7 +4,7 @@ import { COURT } from '@/constants/court';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CourtLocation } from '@/utils/court';
 
-export type CourtShot = CourtLocation & { id: string; color: string; isMade: boolean };
+export type CourtShot = CourtLocation & { color: string; isMade: boolean };
 
 type ShotMarkerProps = { shot: CourtShot; radius: number };
 

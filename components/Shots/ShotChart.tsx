@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { HalfCourt } from '@/components/Court/HalfCourt';
+import { ShotMarker } from '@/components/Court/ShotMarker';
 import { StatTable } from '@/components/Stats/StatTable';
 import { AppText } from '@/components/ui/AppText';
 import { COURT } from '@/constants/court';
@@ -28,8 +29,8 @@ const ZONE_COLUMNS: StatColumn<Shooting>[] = [
 
 export function ShotChart({ shots, color, arc }: ShotChartProps) {
   const styles = useStyles();
-  const markers = shots.flatMap(({ x, y, isMade }, index) =>
-    x === null || y === null ? [] : [{ id: String(index), x, y, isMade, color }],
+  const markers = shots.flatMap(({ x, y, isMade }) =>
+    x === null || y === null ? [] : [{ x, y, isMade, color }],
   );
   const hasDeepShot = markers.some(({ y }) => y * COURT.depth > USUAL_DEPTH - 1);
   const total = countShots(shots);
@@ -43,10 +44,12 @@ export function ShotChart({ shots, color, arc }: ShotChartProps) {
       <HalfCourt
         arc={arc}
         label={`Shot chart: ${total.made} of ${total.attempted} made`}
-        shots={markers}
-        markerRadius={0.8}
         visibleDepth={hasDeepShot ? COURT.depth : USUAL_DEPTH}
-      />
+      >
+        {markers.map((marker, index) => (
+          <ShotMarker key={index} shot={marker} radius={0.8} />
+        ))}
+      </HalfCourt>
       <View aria-hidden style={styles.legend}>
         <View style={[styles.marker, styles.madeMarker]} />
         <AppText variant="caption" color="textSecondary" style={styles.legendText}>

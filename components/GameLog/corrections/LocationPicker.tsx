@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { HalfCourt } from '@/components/Court/HalfCourt';
+import { ShotMarker } from '@/components/Court/ShotMarker';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { CourtLocation } from '@/utils/court';
 import { findPlayTeam } from '@/utils/scoring/describePlay';
@@ -13,7 +14,7 @@ type LocationPickerProps = { play: Play; onSelect: (location: CourtLocation) => 
 
 export function LocationPicker({ play, onSelect }: LocationPickerProps) {
   const game = useLocalGame((localGame) => localGame.game);
-  const { id, x, y } = play;
+  const { x, y } = play;
   const color = findPlayTeam(play, game)?.color;
   const isMade = getShotPoints(play.type) > 0;
   return (
@@ -22,9 +23,12 @@ export function LocationPicker({ play, onSelect }: LocationPickerProps) {
         arc={game.rules.threePointArc}
         label="New shot location"
         visibleDepth={VISIBLE_DEPTH_FEET}
-        shots={x !== null && y !== null && color ? [{ id, x, y, color, isMade }] : []}
         onPress={onSelect}
-      />
+      >
+        {x !== null && y !== null && color && (
+          <ShotMarker shot={{ x, y, color, isMade }} radius={0.9} />
+        )}
+      </HalfCourt>
     </View>
   );
 }
