@@ -39,11 +39,15 @@ export function isSelectedShooter(entry: Entry, target: Target): boolean {
   return isShooting && isSameTarget(entry.shooter, target);
 }
 
+/** Whether every row splits into Made and Miss. */
+export function isAwaitingShooter(entry: Entry): boolean {
+  return entry.mode === 'shot' || (entry.mode === 'freeThrow' && entry.shooter === null);
+}
+
 /**
- * Whether the row of `target` splits into Made and Miss. After a free throw only its shooter's
- * does, so that a late tap on the rebounder cannot score a point.
+ * After a free throw only its shooter's row stays split, so that a late tap on the rebounder
+ * cannot score a point.
  */
-export function isAwaitingResult(entry: Entry, target: Target): boolean {
-  if (entry.mode === 'freeThrow') return entry.shooter === null || isSelectedShooter(entry, target);
-  return entry.mode === 'shot';
+export function isAtFreeThrowLine(entry: Entry, target: Target): boolean {
+  return entry.mode === 'freeThrow' && isSameTarget(entry.shooter, target);
 }

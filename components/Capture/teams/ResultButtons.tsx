@@ -6,30 +6,38 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
+import { useDispatch } from '@/hooks/Capture/useConsole';
+import { useTeam } from '@/hooks/Capture/useTeam';
+import type { RosterPlayer } from '@/services/playQueue/types';
+import type { Side } from '@/utils/scoring/types';
 
-type ResultButtonsProps = {
-  jersey: string;
-  name: string;
-  /** Names the shooter for screen readers. */
-  label: string;
-  teamColor: string;
+import { getTargetLabel } from './playerText';
+
+export type RowProps = {
+  side: Side;
+  /** Null for the team's own row. */
+  player: RosterPlayer | null;
   isDense: boolean;
-  onPress: (isMade: boolean) => void;
 };
 
 /** A player's row split into Made and Miss. */
-export function ResultButtons(props: ResultButtonsProps) {
-  const { jersey, name, label, teamColor, isDense, onPress } = props;
+export function ResultButtons({ side, player, isDense }: RowProps) {
   const styles = useStyles();
+  const dispatch = useDispatch();
+  const team = useTeam(side);
+  const target = { side, playerId: player?.id ?? null };
+  const jersey = player?.jersey ?? '';
+  const name = player?.displayName ?? 'Team';
+  const label = getTargetLabel(player, team.name);
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={`Made: ${label}`}
-        onPress={() => onPress(true)}
+        onPress={() => dispatch({ type: 'resultTapped', isMade: true, target })}
         style={[
           styles.made,
           isDense ? styles.denseMade : styles.wideMade,
-          { backgroundColor: teamColor },
+          { backgroundColor: team.color },
         ]}
       >
         <ConsoleText
@@ -51,7 +59,11 @@ export function ResultButtons(props: ResultButtonsProps) {
         </View>
         {!isDense && <Icon name="checkmark-circle" size={22} color="onTeam" />}
       </Touchable>
-      <Touchable aria-label={`Miss: ${label}`} onPress={() => onPress(false)} style={styles.miss}>
+      <Touchable
+        aria-label={`Miss: ${label}`}
+        onPress={() => dispatch({ type: 'resultTapped', isMade: false, target })}
+        style={styles.miss}
+      >
         <Icon name="close" size={22} />
         <ConsoleText variant="captionMedium">MISS</ConsoleText>
       </Touchable>

@@ -1,56 +1,47 @@
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
-import { useDispatch } from '@/hooks/Capture/useConsole';
+import { useConsole, useDispatch } from '@/hooks/Capture/useConsole';
 import { useTeam } from '@/hooks/Capture/useTeam';
-import type { RosterPlayer } from '@/services/playQueue/types';
-import { formatNameWithJersey } from '@/utils/playerNames';
-import type { Side } from '@/utils/scoring/types';
+import { isAtFreeThrowLine, isSuggested } from '@/store/entry/targets';
+import type { Target } from '@/store/entry/types';
 
-import { ResultButtons } from './ResultButtons';
-import { RowLayers } from './RowLayers';
+import { getTargetLabel } from './playerText';
+import { ResultButtons, type RowProps } from './ResultButtons';
 
-type TargetRowProps = PropsWithChildren<{
-  side: Side;
-  /** Null for the team's own row. */
-  player: RosterPlayer | null;
-  isDense: boolean;
+type TargetRowProps = PropsWithChildren<RowProps> & {
   /** Follows the name in the screen reader's label. */
   summary?: string;
-}>;
+};
 
-/** A tablet row that credits a play to a player or team, and splits into Made and Miss for a shot. */
+/** Marks a row that answers the open prompt. */
+function SuggestionOutline({ target }: { target: Target }) {
+  const styles = useStyles();
+  const isVisible = useConsole(({ entry }) => isSuggested(entry, target));
+  return <View style={[styles.outline, isVisible && styles.visibleOutline]} />;
+}
+
+/** A tablet row that credits a play to a player or team. Between free throws it stays split. */
 export function TargetRow({ side, player, isDense, summary, children }: TargetRowProps) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const team = useTeam(side);
   const target = { side, playerId: player?.id ?? null };
-  const label = `${player ? formatNameWithJersey(player) : 'Team'}, ${team.name}`;
+  const label = getTargetLabel(player, team.name);
+  const isSplit = useConsole(({ entry }) => isAtFreeThrowLine(entry, target));
+  if (isSplit) return <ResultButtons side={side} player={player} isDense={isDense} />;
   return (
-    <RowLayers
-      target={target}
-      button={
-        <Touchable
-          aria-label={summary ? `${label}, ${summary}` : label}
-          onPress={() => dispatch({ type: 'targetTapped', target })}
-          style={[styles.row, isDense && styles.denseRow]}
-        >
-          {children}
-        </Touchable>
-      }
-      resultButtons={
-        <ResultButtons
-          jersey={player?.jersey ?? ''}
-          name={player?.displayName ?? 'Team'}
-          label={label}
-          teamColor={team.color}
-          isDense={isDense}
-          onPress={(isMade) => dispatch({ type: 'resultTapped', isMade, target })}
-        />
-      }
-    />
+    <Touchable
+      aria-label={summary ? `${label}, ${summary}` : label}
+      onPress={() => dispatch({ type: 'targetTapped', target })}
+      style={[styles.row, isDense && styles.denseRow]}
+    >
+      {children}
+      <SuggestionOutline target={target} />
+    </Touchable>
   );
 }
 
@@ -65,4 +56,13 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   denseRow: { gap: 6, paddingLeft: 6, paddingRight: spacing.xs },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    borderWidth: 2.5,
+    borderRadius: radius.md,
+    borderColor: colors.transparent,
+  },
+  visibleOutline: { borderColor: colors.green },
 }));

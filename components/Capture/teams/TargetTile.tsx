@@ -4,10 +4,9 @@ import { useFoulOutCount, usePlayerCounts, useTeam } from '@/hooks/Capture/useTe
 import type { RosterPlayer } from '@/services/playQueue/types';
 import { isSelectedShooter, isSuggested } from '@/store/entry/targets';
 import type { Entry, Target } from '@/store/entry/types';
-import { formatNameWithJersey } from '@/utils/playerNames';
 import type { Side } from '@/utils/scoring/types';
 
-import { describeStatLine, getFoulWarning } from './playerText';
+import { describeStatLine, getFoulWarning, getTargetLabel } from './playerText';
 
 function getTone(entry: Entry, target: Target) {
   if (isSelectedShooter(entry, target)) return 'inverse';
@@ -29,7 +28,7 @@ export function PlayerTargetTile({ side, player }: { side: Side; player: RosterP
       teamColor={team.color}
       tone={tone}
       warning={getFoulWarning(counts.fouls, foulOutCount)}
-      accessibilityLabel={`${formatNameWithJersey(player)}, ${team.name}, ${summary}`}
+      accessibilityLabel={`${getTargetLabel(player, team.name)}, ${summary}`}
       onPress={() => dispatch({ type: 'targetTapped', target })}
     />
   );
@@ -46,7 +45,7 @@ export function TeamTargetTile({ side }: { side: Side }) {
       caption={team.name}
       teamColor={team.color}
       tone={tone}
-      accessibilityLabel={`Team, ${team.name}`}
+      accessibilityLabel={getTargetLabel(null, team.name)}
       onPress={() => dispatch({ type: 'targetTapped', target })}
     />
   );

@@ -8,24 +8,39 @@ import { useTeam } from '@/hooks/Capture/useTeam';
 import type { TeamSlot } from '@/hooks/Capture/useTeamSlots';
 import type { Side } from '@/utils/scoring/types';
 
+import { PanelLayers } from './PanelLayers';
 import { DENSE_DISC_SIZE, DISC_SIZE, PlayerRow } from './PlayerRow';
 import { QuickPlayTile } from './QuickPlayTile';
+import { ResultButtons } from './ResultButtons';
 import { SubstitutionButton } from './SubstitutionButton';
 import { TargetRow } from './TargetRow';
 import { TimeoutButton } from './TimeoutButton';
 import { VacancyButton } from './VacancyButton';
 
-type SlotRowProps = { side: Side; slot: TeamSlot; isDense: boolean };
+type SlotRowProps = { side: Side; slot: TeamSlot; isDense: boolean; isSplit: boolean };
 
-function SlotRow({ side, slot, isDense }: SlotRowProps) {
+function SlotRow({ side, slot, isDense, isSplit }: SlotRowProps) {
   switch (slot.kind) {
-    case 'player':
-      return <PlayerRow side={side} player={slot.player} isDense={isDense} />;
+    case 'player': {
+      const Row = isSplit ? ResultButtons : PlayerRow;
+      return <Row side={side} player={slot.player} isDense={isDense} />;
+    }
     case 'vacancy':
       return <VacancyButton side={side} />;
     case 'quickPlay':
       return <QuickPlayTile side={side} playType={slot.playType} />;
   }
+}
+
+function TeamRow({ side, isDense, isSplit }: Omit<SlotRowProps, 'slot'>) {
+  const team = useTeam(side);
+  if (isSplit) return <ResultButtons side={side} player={null} isDense={isDense} />;
+  return (
+    <TargetRow side={side} player={null} isDense={isDense}>
+      <TeamBadge team={team} size={isDense ? DENSE_DISC_SIZE : DISC_SIZE} />
+      <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>Team</ConsoleText>
+    </TargetRow>
+  );
 }
 
 type TeamPanelProps = {
@@ -42,11 +57,19 @@ type TeamPanelProps = {
 /** A team's buttons on a tablet. They scroll only when a whole roster does not fit. */
 export function TeamPanel(props: TeamPanelProps) {
   const { side, slots, columnCount, isDense, hasInlineTools, style } = props;
-  const team = useTeam(side);
   const tools = [
     <SubstitutionButton key="substitution" side={side} />,
     <TimeoutButton key="timeout" side={side} />,
   ];
+  const renderGrid = (isSplit: boolean) => (
+    <TileGrid columnCount={columnCount} gap={TABLET_GAP}>
+      {slots.map((slot) => (
+        <SlotRow key={slot.key} side={side} slot={slot} isDense={isDense} isSplit={isSplit} />
+      ))}
+      <TeamRow side={side} isDense={isDense} isSplit={isSplit} />
+      {hasInlineTools && tools}
+    </TileGrid>
+  );
   return (
     <View style={[styles.panel, style]}>
       <ScrollView
@@ -54,16 +77,7 @@ export function TeamPanel(props: TeamPanelProps) {
         style={layoutStyles.fill}
         contentContainerStyle={styles.content}
       >
-        <TileGrid columnCount={columnCount} gap={TABLET_GAP}>
-          {slots.map((slot) => (
-            <SlotRow key={slot.key} side={side} slot={slot} isDense={isDense} />
-          ))}
-          <TargetRow side={side} player={null} isDense={isDense}>
-            <TeamBadge team={team} size={isDense ? DENSE_DISC_SIZE : DISC_SIZE} />
-            <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>Team</ConsoleText>
-          </TargetRow>
-          {hasInlineTools && tools}
-        </TileGrid>
+        <PanelLayers buttons={renderGrid(false)} resultButtons={renderGrid(true)} />
       </ScrollView>
       {!hasInlineTools && <View style={layoutStyles.tabletRow}>{tools}</View>}
     </View>

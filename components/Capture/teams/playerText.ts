@@ -1,9 +1,15 @@
 import type { RosterPlayer } from '@/services/playQueue/types';
 import { formatCount } from '@/utils/formatCount';
+import { formatNameWithJersey } from '@/utils/playerNames';
 import type { StatLine } from '@/utils/scoring/types';
 
 export function getShortName({ jersey, displayName }: RosterPlayer): string {
   return jersey === '' ? displayName : `#${jersey}`;
+}
+
+/** Names a player, or the team itself when `player` is null, for screen readers. */
+export function getTargetLabel(player: RosterPlayer | null, teamName: string): string {
+  return `${player ? formatNameWithJersey(player) : 'Team'}, ${teamName}`;
 }
 
 export type FoulStatus = 'clear' | 'trouble' | 'out';
