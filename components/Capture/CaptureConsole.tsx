@@ -5,6 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
+import { MinTargetSizeContext } from '@/contexts/MinTargetSizeContext';
 import { createStyles } from '@/contexts/ThemeContext';
 import { ConsoleContext } from '@/hooks/Capture/useConsole';
 import { useConsoleBackButton } from '@/hooks/Capture/useConsoleBackButton';
@@ -48,12 +50,14 @@ export function CaptureConsole() {
     <ConsoleContext value={store}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       {isFocused && <StatusBar style="light" hidden={layoutName === 'phoneLandscape'} />}
-      <View style={styles.screen}>
-        <View aria-hidden={isMenuOpen} style={styles.screen}>
-          <Layout width={width} height={height} />
+      <MinTargetSizeContext value={CONSOLE_TARGET_SIZE}>
+        <View style={styles.screen}>
+          <View aria-hidden={isMenuOpen} style={styles.screen}>
+            <Layout width={width} height={height} />
+          </View>
+          <ConsoleOverlays isPhone={layoutName.startsWith('phone')} />
         </View>
-        <ConsoleOverlays isPhone={layoutName.startsWith('phone')} />
-      </View>
+      </MinTargetSizeContext>
     </ConsoleContext>
   );
 }

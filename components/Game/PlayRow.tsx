@@ -7,13 +7,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
-import {
-  LIMITED_FONT_SCALE,
-  MAX_FONT_SCALE,
-  MIN_TOUCH_TARGET,
-  radius,
-  spacing,
-} from '@/constants/tokens';
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
+import { LIMITED_FONT_SCALE, MAX_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/types/api';
 import { formatClock } from '@/utils/gameClock';
@@ -39,19 +34,20 @@ type PlayRowProps = {
   score?: Pick<Schema<'GameSummary'>, 'awayScore' | 'homeScore'>;
   /** Mutes the row and strikes its text through. */
   isVoided?: boolean;
-  isCompact?: boolean;
+  /** Has the console's target size, and text that scales less. */
+  isInConsole?: boolean;
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
 export function PlayRow(props: PlayRowProps) {
-  const { category, text, detail, clockSec, team, score, isVoided, isCompact, onPress } = props;
+  const { category, text, detail, clockSec, team, score, isVoided, isInConsole, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon } = CATEGORY_STYLES[category];
   const color = isVoided ? 'textMuted' : CATEGORY_STYLES[category].color;
   const Container = onPress ? Touchable : View;
-  const maxFontScale = isCompact ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
+  const maxFontScale = isInConsole ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
   const clockText = clockSec === null ? null : formatClock(clockSec);
   const scoreSentence = score && `${score.awayScore} to ${score.homeScore}`;
   const label = [clockText, team?.name, text, detail, scoreSentence].filter(Boolean).join(', ');
@@ -60,7 +56,7 @@ export function PlayRow(props: PlayRowProps) {
       accessible
       aria-label={label}
       onPress={onPress}
-      style={[styles.row, isCompact && styles.compactRow]}
+      style={[styles.row, isInConsole && styles.consoleRow]}
     >
       <View style={[styles.bar, icon && { backgroundColor: colors[color] }]} />
       {clockText && (
@@ -113,7 +109,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
-  compactRow: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
+  consoleRow: { minHeight: CONSOLE_TARGET_SIZE, paddingVertical: spacing.xs },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: radius.full },
   clock: { minWidth: 32 },
   badge: { width: BADGE_SIZE },

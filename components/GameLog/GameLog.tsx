@@ -11,7 +11,7 @@ import { LogRowSheet } from './corrections/LogRowSheet';
 import { LogRowView } from './LogRowView';
 import { NewRowHighlight } from './NewRowHighlight';
 
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 64;
 // Anchoring would hold the previous top row in view and leave a new one above the edge.
 const SCROLL_ANCHORING = { disabled: true };
 

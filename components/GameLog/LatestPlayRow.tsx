@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET } from '@/constants/tokens';
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import { useDeferredLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { LogRow } from '@/services/playQueue/types';
 
@@ -17,10 +17,12 @@ export function LatestPlayRow() {
   return (
     <View role="group" aria-label="Latest play" style={styles.container}>
       {row && <NewRowHighlight rowCount={rows.length} />}
-      {row && <LogRowView row={row} hasDetail={false} onPress={setSelectedRow} />}
+      {row && <LogRowView row={row} onPress={setSelectedRow} />}
       <LogRowSheet row={selectedRow} onClose={() => setSelectedRow(null)} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { height: MIN_TOUCH_TARGET, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  container: { height: CONSOLE_TARGET_SIZE, overflow: 'hidden' },
+});

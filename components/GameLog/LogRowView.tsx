@@ -7,19 +7,19 @@ import { findPlayTeam, getPlayCategory } from '@/utils/scoring/describePlay';
 import { getRowDetail, getRowText } from './describeLogRow';
 import { usePlayContext } from './usePlayContext';
 
-type LogRowViewProps = { row: LogRow; hasDetail?: boolean; onPress?: (row: LogRow) => void };
+type LogRowViewProps = { row: LogRow; onPress?: (row: LogRow) => void };
 
-export function LogRowView({ row, hasDetail = true, onPress }: LogRowViewProps) {
+export function LogRowView({ row, onPress }: LogRowViewProps) {
   const context = usePlayContext();
   const deviceId = useLocalGame((game) => game.deviceId);
   const tracksClock = useLocalGame((game) => game.tracking.tracksClock);
   const { entry, subject, score, syncState } = row;
   return (
     <PlayRow
-      isCompact
+      isInConsole
       category={row.kind === 'play' ? getPlayCategory(subject.type) : 'other'}
       text={getRowText(row, context)}
-      detail={hasDetail ? getRowDetail(row, context.game.periods, deviceId) : null}
+      detail={getRowDetail(row, context.game.periods, deviceId)}
       clockSec={tracksClock ? entry.clockSec : null}
       team={findPlayTeam(subject, context.game)}
       score={score ? { awayScore: score.away, homeScore: score.home } : undefined}

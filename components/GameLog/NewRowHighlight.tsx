@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius } from '@/constants/tokens';
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
+import { radius } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 
 const HIGHLIGHT_DURATION_MS = 800;
@@ -22,7 +23,7 @@ export function NewRowHighlight({ rowCount }: { rowCount: number }) {
 
 const useStyles = createStyles(({ colors }) => ({
   highlight: {
-    height: MIN_TOUCH_TARGET,
+    height: CONSOLE_TARGET_SIZE,
     borderRadius: radius.sm,
     backgroundColor: colors.card,
     pointerEvents: 'none',

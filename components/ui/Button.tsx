@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -8,6 +9,7 @@ import {
   radius,
   spacing,
 } from '@/constants/tokens';
+import { MinTargetSizeContext } from '@/contexts/MinTargetSizeContext';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -21,11 +23,13 @@ const CONTENT_COLORS = {
   destructive: 'onStatus',
 } satisfies Record<string, ColorName>;
 
+const MIN_HEIGHTS = { compact: MIN_TOUCH_TARGET, regular: 48, large: 64 };
+
 type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
-  size?: 'compact' | 'regular' | 'large';
+  size?: keyof typeof MIN_HEIGHTS;
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
@@ -37,6 +41,7 @@ export function Button(props: ButtonProps) {
   const { label, variant = 'primary', size = 'regular', icon, isBusy, disabled } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const minHeight = Math.max(MIN_HEIGHTS[size], use(MinTargetSizeContext));
   const contentColor = disabled ? 'textMuted' : CONTENT_COLORS[variant];
   const disabledStyle = disabled && variant !== 'text' && styles.disabled;
   return (
@@ -45,7 +50,14 @@ export function Button(props: ButtonProps) {
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => props.onPress()}
-      style={[styles.button, styles[size], styles[variant], disabledStyle, props.style]}
+      style={[
+        styles.button,
+        { minHeight },
+        size === 'compact' && styles.compact,
+        styles[variant],
+        disabledStyle,
+        props.style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={contentColor} />}
@@ -75,9 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.transparent,
   },
   label: { flexShrink: 1 },
-  compact: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md },
-  regular: { minHeight: 48 },
-  large: { minHeight: 64 },
+  compact: { paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.inverse },
   outline: { borderColor: colors.outline },
   text: { paddingHorizontal: spacing.sm },

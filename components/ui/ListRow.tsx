@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
+import { MinTargetSizeContext } from '@/contexts/MinTargetSizeContext';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_HEIGHT = 56;
 
 export type ListRowProps = {
   title: string;
@@ -38,6 +41,7 @@ export function ListRow(props: ListRowProps) {
   const { title, description, icon, leading, trailing, onPress, isSelected, disabled } = props;
   const enabledColor = props.isDestructive ? 'red' : 'text';
   const color = disabled ? 'textMuted' : enabledColor;
+  const rowStyle = [styles.row, { minHeight: Math.max(MIN_HEIGHT, use(MinTargetSizeContext)) }];
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={color} /> : leading}
@@ -54,7 +58,7 @@ export function ListRow(props: ListRowProps) {
       {trailing ?? <RowAccessory {...props} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -62,7 +66,7 @@ export function ListRow(props: ListRowProps) {
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -71,7 +75,6 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { CONSOLE_TARGET_SIZE } from '@/constants/console';
 import type { ApiUser } from '@/dev/api/client';
 import { finalizeGame, sendPlays } from '@/dev/api/plays';
 import { buildPlayerPlay, createGameScenario } from '@/dev/api/scenario';
@@ -50,6 +51,7 @@ function defineConsoleScreen(name: string, interact: Screen['interact']): Screen
   return {
     name,
     login: LOGIN,
+    minTargetSize: CONSOLE_TARGET_SIZE,
     path: async ({ user }) => `/score/${await createScoredGame(user)}`,
     interact,
   };
@@ -82,14 +84,18 @@ defineScreens([
     await recordStat(page, 'Steal', MAYA);
     await getButton(page, /^Sync: Sign in/).waitFor();
   }),
-  defineConsoleScreen('final-needs-review', async ({ page, user }) => {
-    await disconnectApi(page);
-    await recordStat(page, 'Steal', MAYA);
-    await recordStat(page, 'Foul', LENA);
-    await finalizeGame(user, getGameId(page));
-    await reconnectApi(page);
-    await page.getByRole('heading', { name: 'Needs review' }).waitFor({ timeout: 30_000 });
-  }),
+  {
+    ...defineConsoleScreen('final-needs-review', async ({ page, user }) => {
+      await disconnectApi(page);
+      await recordStat(page, 'Steal', MAYA);
+      await recordStat(page, 'Foul', LENA);
+      await finalizeGame(user, getGameId(page));
+      await reconnectApi(page);
+      await page.getByRole('heading', { name: 'Needs review' }).waitFor({ timeout: 30_000 });
+    }),
+    // The console gives way to the Finalize screen.
+    minTargetSize: undefined,
+  },
   {
     name: 'finalize',
     login: LOGIN,

@@ -4,7 +4,6 @@ import { PHONE_GAP } from '@/components/Capture/controls/layoutStyles';
 import { ActionPad } from '@/components/Capture/entry/ActionPad';
 import { TeamTiles } from '@/components/Capture/teams/TeamTiles';
 import { LatestPlayRow } from '@/components/GameLog/LatestPlayRow';
-import { MIN_TOUCH_TARGET } from '@/constants/tokens';
 import { useTeamSlots } from '@/hooks/Capture/useTeamSlots';
 
 import { allocateTileRows, PHONE_ROW_HEIGHT } from './layoutMetrics';
@@ -33,8 +32,8 @@ export function PhoneControls({ width, maxHeight, preferredHeight }: PhoneContro
     <View style={{ flexGrow: 1, gap: PHONE_GAP }}>
       <TeamTiles side="away" slots={awaySlots} rowCount={rowCounts.away} width={width} />
       <TeamTiles side="home" slots={homeSlots} rowCount={rowCounts.home} width={width} />
-      <ActionPad isShort={spareHeight < MIN_TOUCH_TARGET + PHONE_ROW_HEIGHT} />
-      {spareHeight >= MIN_TOUCH_TARGET && <LatestPlayRow />}
+      <ActionPad isShort={spareHeight < 2 * PHONE_ROW_HEIGHT} />
+      {spareHeight >= PHONE_ROW_HEIGHT && <LatestPlayRow />}
     </View>
   );
 }

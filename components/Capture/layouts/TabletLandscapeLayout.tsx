@@ -19,7 +19,7 @@ const MAX_SINGLE_COLUMN_SLOTS = 6;
 const PANEL_WIDTH_SHARE = 0.22;
 /** Two columns of Made and Miss buttons. */
 const MIN_DENSE_PANEL_WIDTH = 270;
-const LOG_HEIGHT_SHARE = 0.23;
+const LOG_HEIGHT_SHARE = 0.25;
 
 function SidePanel({ side, windowWidth }: { side: Side; windowWidth: number }) {
   const slots = useTeamSlots(side);
