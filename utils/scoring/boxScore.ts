@@ -6,10 +6,17 @@ import { deriveRotation, type Rotation } from './rotation';
 import { buildStatLine } from './statLine';
 import type { GameRules, Play, StatLine, TeamBox } from './types';
 
-type BoxOptions = { teamId: string; rules: GameRules; tracksClock: boolean };
+type GameEnd = Pick<Play, 'period' | 'clockSec'>;
+type BoxOptions = {
+  teamId: string;
+  teamPlays: readonly Play[];
+  gameEnd: GameEnd;
+  rules: GameRules;
+  tracksClock: boolean;
+};
 
 /** Returns the latest period and clock among `plays`, or period 0 if there are none. */
-function findGameEnd(plays: readonly Play[]): Pick<Play, 'period' | 'clockSec'> {
+export function findGameEnd(plays: readonly Play[]): GameEnd {
   return plays.reduce(
     (latest, play) =>
       play.period > latest.period ||
@@ -41,12 +48,10 @@ function getCourtStatistics(
 /** Derives one team's statistics from the active plays of both teams. */
 export function deriveTeamBox(
   plays: readonly Play[],
-  { teamId, rules, tracksClock }: BoxOptions,
+  { teamId, teamPlays, gameEnd, rules, tracksClock }: BoxOptions,
 ): TeamBox {
-  const gameEnd = findGameEnd(plays);
   const endSeconds = getElapsedSeconds(rules, gameEnd);
   const rotation = deriveRotation(plays, { teamId, rules, endSeconds });
-  const teamPlays = plays.filter((play) => play.teamId === teamId);
   const playsByPlayerId = groupBy(teamPlays, (play) => play.playerId);
 
   const playerLines: Record<string, StatLine> = {};

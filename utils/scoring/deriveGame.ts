@@ -1,4 +1,6 @@
-import { deriveTeamBox } from './boxScore';
+import { groupBy } from '@/utils/groupBy';
+
+import { deriveTeamBox, findGameEnd } from './boxScore';
 import { resolveLog, type ResolvedLog } from './resolveLog';
 import { countTeamFouls, countTimeoutsLeft, getBonus } from './scoreboard';
 import type { GameRules, Play, Side, TeamState } from './types';
@@ -22,16 +24,25 @@ export function deriveGame<Entry extends Play>(input: GameInput<Entry>): Derived
   const { homeTeamId, awayTeamId, rules, tracksClock, period } = input;
   const log = resolveLog(input.plays);
   const plays = log.activePlays;
+  const gameEnd = findGameEnd(plays);
+  const playsByTeamId = groupBy(plays, (play) => play.teamId);
 
-  const deriveTeam = (teamId: string, opponentId: string): TeamState => ({
-    ...deriveTeamBox(plays, { teamId, rules, tracksClock }),
-    teamFouls: countTeamFouls(plays, { teamId, period, rules }),
-    bonus: getBonus(rules, countTeamFouls(plays, { teamId: opponentId, period, rules })),
-    timeoutsLeft: countTimeoutsLeft(plays, { teamId, period, rules }),
-  });
+  function deriveTeam(teamId: string): Omit<TeamState, 'bonus'> {
+    const teamPlays = playsByTeamId.get(teamId) ?? [];
+    return {
+      ...deriveTeamBox(plays, { teamId, teamPlays, gameEnd, rules, tracksClock }),
+      teamFouls: countTeamFouls(teamPlays, { period, rules }),
+      timeoutsLeft: countTimeoutsLeft(teamPlays, { period, rules }),
+    };
+  }
 
+  const home = deriveTeam(homeTeamId);
+  const away = deriveTeam(awayTeamId);
   return {
     ...log,
-    teams: { home: deriveTeam(homeTeamId, awayTeamId), away: deriveTeam(awayTeamId, homeTeamId) },
+    teams: {
+      home: { ...home, bonus: getBonus(rules, away.teamFouls) },
+      away: { ...away, bonus: getBonus(rules, home.teamFouls) },
+    },
   };
 }

@@ -20,7 +20,7 @@ export function buildRestores(log: ResolvedLog, plays: readonly Play[]): PlayDra
 /** Follows a void or a restore to the play that it affects. Any other play is its own subject. */
 function findSubject(log: ResolvedLog, play: Play): Play | undefined {
   if (play.targetPlayId === null) return play;
-  const target = log.entries.find((entry) => entry.id === play.targetPlayId);
+  const target = log.entries.findLast((entry) => entry.id === play.targetPlayId);
   return target && findSubject(log, target);
 }
 
