@@ -3,11 +3,12 @@ import type { PlayType, Side } from '@/utils/scoring/types';
 
 import type { EntryContext } from './types';
 
+const FREE_THROW_TYPES: readonly PlayType[] = ['ft_made', 'ft_miss'];
 const MISS_TYPES: readonly PlayType[] = ['fg2_miss', 'fg3_miss', 'ft_miss'];
 /** Plays that can be logged between a miss and its rebound. */
 const LOOSE_BALL_TYPES: readonly PlayType[] = ['blk', 'deflection', 'foul'];
 /** Plays that can be logged between a foul and its free throws. */
-const DEAD_BALL_TYPES: readonly PlayType[] = ['ft_made', 'ft_miss', 'timeout'];
+const DEAD_BALL_TYPES: readonly PlayType[] = [...FREE_THROW_TYPES, 'timeout'];
 
 function findLatestPlay({ activePlays }: EntryContext, ignoredTypes: readonly PlayType[]) {
   return activePlays.findLast(({ type }) => !ignoredTypes.includes(type) && !isSubstitution(type));
@@ -22,4 +23,27 @@ export function hasOpenMiss(side: Side, context: EntryContext): boolean {
 /** Free throws for a technical foul are not rebounded. */
 export function isAfterTechnicalFoul(context: EntryContext): boolean {
   return findLatestPlay(context, DEAD_BALL_TYPES)?.type === 'technical_foul';
+}
+
+/** Whether the latest play is a free throw by `side`. */
+export function isAfterFreeThrow(side: Side, context: EntryContext): boolean {
+  const play = findLatestPlay(context, ['timeout']);
+  return play?.teamId === context.teams[side].id && FREE_THROW_TYPES.includes(play.type);
+}
+
+/** One team's half of a two-sided play, such as the steal of a turnover. */
+type PlayHalf = { side: Side; types: readonly PlayType[] };
+
+/** Whether the log ends with more of the `other` half than of `own`, so that `own` completes one. */
+export function isAwaitingHalf(own: PlayHalf, other: PlayHalf, context: EntryContext): boolean {
+  const { activePlays, teams } = context;
+  const isPartOf = ({ side, types }: PlayHalf, play: (typeof activePlays)[number]) =>
+    play.teamId === teams[side].id && types.includes(play.type);
+  const lastUnrelatedIndex = activePlays.findLastIndex(
+    (play) => !isPartOf(own, play) && !isPartOf(other, play),
+  );
+  const latestPlays = activePlays.slice(lastUnrelatedIndex + 1);
+  const countHalves = (half: PlayHalf) =>
+    latestPlays.filter((play) => isPartOf(half, play) && play.type === half.types[0]).length;
+  return countHalves(other) > countHalves(own);
 }

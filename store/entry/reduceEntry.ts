@@ -1,13 +1,24 @@
 import { getShotValue } from '@/utils/court';
 
+import { isAfterFreeThrow } from './recentPlays';
 import { recordFieldGoal, recordFreeThrow, recordRebound } from './shots';
 import { answerPrompt, getPromptEntry, getResumablePrompt, recordStat } from './stats';
-import { buildDraft } from './targets';
-import type { Entry, EntryContext, EntryEvent, Stat, Target, Transition } from './types';
+import { buildDraft, isSelectedShooter } from './targets';
+import type {
+  Entry,
+  EntryContext,
+  EntryEvent,
+  FreeThrowEntry,
+  Stat,
+  StatEntry,
+  Target,
+  Transition,
+} from './types';
 
 type EventOf<Type> = Extract<EntryEvent, { type: Type }>;
 
 export const IDLE_ENTRY: Entry = { mode: 'idle' };
+const HINT: Transition = { entry: { mode: 'hint' }, isRefused: true };
 
 /** Whether `entry` is an offer that lapses by itself, as opposed to a play in progress. */
 export function canExpire(entry: Entry): boolean {
@@ -15,17 +26,25 @@ export function canExpire(entry: Entry): boolean {
   return entry.mode === 'prompt' || entry.mode === 'hint';
 }
 
+function tapTargetAtLine(entry: FreeThrowEntry, target: Target, context: EntryContext): Transition {
+  const { shooter } = entry;
+  // The shooter is tapped again for the next attempt. Their own rebound takes the Rebound button.
+  if (isSelectedShooter(entry, target)) return { entry };
+  if (entry.isReboundOpen) return recordRebound(target, target.side === shooter?.side, context);
+  const isLateRebounder =
+    shooter && shooter.side !== target.side && isAfterFreeThrow(shooter.side, context);
+  return isLateRebounder ? HINT : { entry: { ...entry, shooter: target } };
+}
+
 function tapTarget(entry: Entry, target: Target, context: EntryContext): Transition {
   switch (entry.mode) {
     case 'idle':
     case 'hint':
-      return { entry: { mode: 'hint' }, isRefused: true };
+      return HINT;
     case 'shot':
       return { entry: { ...entry, shooter: target } };
     case 'freeThrow':
-      return entry.isReboundOpen
-        ? recordRebound(target, target.side === entry.shooter?.side, context)
-        : { entry: { ...entry, shooter: target } };
+      return tapTargetAtLine(entry, target, context);
     case 'stat':
       return recordStat(entry, target, context);
     case 'prompt':
@@ -43,12 +62,17 @@ function tapResult(entry: Entry, event: EventOf<'resultTapped'>, context: EntryC
     : recordFreeThrow(attempt, context);
 }
 
+function startStat(entry: Entry, stat: Stat): StatEntry {
+  return { mode: 'stat', stat, variant: null, suspendedPrompt: getResumablePrompt(entry, stat) };
+}
+
 function tapQuickPlay(entry: Entry, event: EventOf<'quickPlayTapped'>, context: EntryContext) {
-  const resumedPrompt = event.playType === 'foul' ? getResumablePrompt(entry, 'foul') : null;
-  return {
-    entry: getPromptEntry(resumedPrompt),
-    drafts: [buildDraft(event.playType, { side: event.side, playerId: null }, context)],
-  };
+  const target = { side: event.side, playerId: null };
+  if (event.playType !== 'foul') {
+    return { entry: IDLE_ENTRY, drafts: [buildDraft(event.playType, target, context)] };
+  }
+  const isFoulSelected = entry.mode === 'stat' && entry.stat === 'foul';
+  return recordStat(isFoulSelected ? entry : startStat(entry, 'foul'), target, context);
 }
 
 function cancelEntry(entry: Entry): Entry {
@@ -56,9 +80,8 @@ function cancelEntry(entry: Entry): Entry {
 }
 
 function selectStat(entry: Entry, stat: Stat): Entry {
-  if (entry.mode === 'stat' && entry.stat === stat) return cancelEntry(entry);
-  const suspendedPrompt = getResumablePrompt(entry, stat);
-  return { mode: 'stat', stat, variant: null, suspendedPrompt };
+  const isSelected = entry.mode === 'stat' && entry.stat === stat;
+  return isSelected ? cancelEntry(entry) : startStat(entry, stat);
 }
 
 /** Ends any offer, but keeps Free throw selected for the next attempt. */

@@ -30,7 +30,8 @@ export function canAnswerPrompt(prompt: Prompt, target: Target): boolean {
 
 /** Whether one tap on `target` answers an open prompt. */
 export function isSuggested(entry: Entry, target: Target): boolean {
-  if (entry.mode === 'freeThrow') return entry.isReboundOpen;
+  if (entry.mode === 'freeThrow')
+    return entry.isReboundOpen && !isSameTarget(entry.shooter, target);
   return entry.mode === 'prompt' && canAnswerPrompt(entry.prompt, target);
 }
 
