@@ -1,5 +1,5 @@
 import { getPeriodSeconds } from '@/utils/scoring/clock';
-import type { PlayChanges } from '@/utils/scoring/corrections';
+import { buildCorrections, type PlayChanges } from '@/utils/scoring/corrections';
 import type { ResolvedLog } from '@/utils/scoring/resolveLog';
 import type { Play, PlayDraft } from '@/utils/scoring/types';
 import {
@@ -11,7 +11,7 @@ import {
 } from '@/utils/scoring/undo';
 
 import type { ActionRecorder, ClockChange } from './ActionRecorder';
-import type { QueueContext, RosterChange, Tracking } from './types';
+import type { QueueContext, RosterChange, RosterPlayer, Tracking } from './types';
 
 /** What a scorer can do to a game. Each call is one action, and returns before it is stored. */
 export type GameActions = ReturnType<typeof createGameActions>;
@@ -35,14 +35,29 @@ function getPeriodEndClock(
   return { period, clockSec: isEnded ? 0 : clockSec, isRunning: false };
 }
 
+/** Undo and Redo of a `period_end` move the clock, unless the game has moved on. */
+function getUndoClock(recorder: ActionRecorder, log: ResolvedLog, target: UndoTarget) {
+  const periodEnd = target.plays.find((play) => play.type === 'period_end');
+  if (!periodEnd) return undefined;
+  const { period } = periodEnd;
+  const clockPeriod = recorder.getState().clock.period;
+  const hasGameMovedOn = target.isRestore
+    ? clockPeriod !== period
+    : clockPeriod > period + 1 ||
+      log.activePlays.some((play) => play.period > period && play.deviceId === periodEnd.deviceId);
+  return hasGameMovedOn ? undefined : getPeriodEndClock(recorder, period, target.isRestore);
+}
+
 function applyUndo(recorder: ActionRecorder, log: ResolvedLog, target: UndoTarget | null): void {
   if (!target) return;
-  const { plays, isRestore } = target;
-  const periodEnd = plays.find((play) => play.type === 'period_end');
   recorder.record({
-    plays: isRestore ? buildRestores(log, plays) : buildVoids(plays),
-    clock: periodEnd && getPeriodEndClock(recorder, periodEnd.period, isRestore),
+    plays: target.isRestore ? buildRestores(log, target.plays) : buildVoids(target.plays),
+    clock: getUndoClock(recorder, log, target),
   });
+}
+
+function buildSubIn({ id, teamId }: RosterPlayer): PlayDraft {
+  return { type: 'sub_in', teamId, playerId: id };
 }
 
 export function createGameActions(context: QueueContext, recorder: ActionRecorder) {
@@ -69,13 +84,7 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
 
     /** `play` is an original with its current correction applied. */
     correctPlay(play: Play, changes: PlayChanges): void {
-      const { type, teamId, playerId, x, y, pointDelta, period, clockSec } = {
-        ...play,
-        ...changes,
-      };
-      recordAction([
-        { type, teamId, playerId, x, y, pointDelta, period, clockSec, replacesPlayId: play.id },
-      ]);
+      recordAction(buildCorrections(recorder.getLog().activePlays, play, changes));
     },
 
     insertPlay({ id, period, clockSec }: Play, draft: PlayDraft): void {
@@ -105,15 +114,26 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
     startGame(): void {
       const { players, draft, tracking } = recorder.getState();
       const starters = players.filter((player) => draft.starterIds.includes(player.id));
-      const plays = starters.map(({ id, teamId }): PlayDraft => ({
-        type: 'sub_in',
-        teamId,
-        playerId: id,
-      }));
+      // Starters that are left in the draft would be offered if tracking is turned on later.
+      if (!tracking.tracksSubstitutions) recorder.updateDraft({ starterIds: [] });
       recorder.record({
-        plays: tracking.tracksSubstitutions ? plays : [],
+        plays: tracking.tracksSubstitutions ? starters.map(buildSubIn) : [],
         clock: getPeriodStartClock(recorder, 1),
       });
+    },
+
+    /** Records `starters` at the tip-off of a game that another scorer has started. */
+    addStarters(starters: RosterPlayer[]): void {
+      const clockSec = getPeriodSeconds(recorder.getState().rules, 1);
+      const insertAfterPlayId = recorder.getLog().entries[0]?.id;
+      recordAction(
+        starters.map((player) => ({
+          ...buildSubIn(player),
+          period: 1,
+          clockSec,
+          insertAfterPlayId,
+        })),
+      );
     },
 
     /** Returns the new player's id. */

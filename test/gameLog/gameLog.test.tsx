@@ -98,6 +98,39 @@ test('a substitution can be voided whole from either of its rows', async () => {
   expect(server.plays.slice(2).map((play) => play.targetPlayId)).toEqual(['other-1', 'other-2']);
 });
 
+describe('an assisted basket', () => {
+  async function openBasket() {
+    const server = createServer([
+      { type: 'fg2_made', ...MAYA },
+      { type: 'foul', ...NORA },
+      { type: 'ast', teamId: 'home', playerId: 'home-3' },
+    ]);
+    const view = await renderLog(server);
+    await view.press(/Maya R. makes a two/);
+    return { ...view, server };
+  }
+
+  test.each([
+    ['changed to a miss', ['Change result', 'Missed two']],
+    ['voided', ['Void this play']],
+  ])('that is %s offers to void its assist', async (_name, buttonNames) => {
+    const { press, server } = await openBasket();
+
+    for (const name of [...buttonNames, 'Void the assist']) await press(name);
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(server.plays.at(-1)?.targetPlayId).toBe('other-3');
+  });
+
+  test('that is changed to a three keeps its assist without a question', async () => {
+    const { press } = await openBasket();
+
+    for (const name of ['Change result', 'Three']) await press(name);
+
+    expect(screen.queryByText('Void its assist too?')).not.toBeOnTheScreen();
+  });
+});
+
 describe('a play that the server refuses', () => {
   async function refuseVoid() {
     const server = createServer([{ type: 'stl', ...NORA }]);

@@ -122,6 +122,29 @@ test('an inserted play follows its anchor and takes its clock', async () => {
   expect(device.game.activePlays[1]).toMatchObject({ type: 'oreb', clockSec: 400 });
 });
 
+test('Redo of an earlier period’s end leaves the clock alone', async () => {
+  const device = await TestDevice.openConsole();
+  device.actions.endPeriod({ startsNextPeriod: true });
+  device.actions.setClock({ period: 3, clockSec: 180 });
+  await advanceTime();
+  device.actions.voidPlays([getFirstPlay(device)]);
+
+  await pressUndo(device);
+
+  expect(device.game.clock).toMatchObject({ period: 3, clockSec: 180 });
+});
+
+test('an offensive foul moved to another player takes its turnover along', async () => {
+  const device = await TestDevice.openConsole();
+  device.actions.recordAction([buildDraft('foul'), buildDraft('to')]);
+  await advanceTime();
+
+  device.actions.correctPlay(getFirstPlay(device), { playerId: 'home-3' });
+  await advanceTime();
+
+  expect(device.game.teams.home.playerLines['home-3']).toMatchObject({ fouls: 1, turnovers: 1 });
+});
+
 describe('a period that was ended by mistake', () => {
   async function endPeriodEarly() {
     const device = await TestDevice.openConsole();

@@ -1,7 +1,7 @@
 import { getShotValue, type CourtLocation } from '@/utils/court';
 
-import { isFieldGoal, isSubstitution } from './playTypes';
-import type { GameRules, Play, PlayType } from './types';
+import { getShotPoints, isFieldGoal, isSubstitution } from './playTypes';
+import type { GameRules, Play, PlayDraft, PlayType } from './types';
 
 export type PlayChanges = Partial<Pick<Play, 'type' | 'teamId' | 'playerId' | 'x' | 'y'>>;
 
@@ -56,4 +56,43 @@ export function changeType(type: PlayType): PlayChanges {
 export function changeLocation(play: Play, location: CourtLocation, rules: GameRules): PlayChanges {
   const result = play.type.endsWith('made') ? 'made' : 'miss';
   return { ...location, type: `fg${getShotValue(location, rules.threePointArc)}_${result}` };
+}
+
+function hasSameActor(play: Play, other: Play): boolean {
+  return play.teamId === other.teamId && play.playerId === other.playerId;
+}
+
+function buildCorrection(corrected: Play): PlayDraft {
+  const { id, type, teamId, playerId, x, y, pointDelta, period, clockSec } = corrected;
+  return { type, teamId, playerId, x, y, pointDelta, period, clockSec, replacesPlayId: id };
+}
+
+/** A new actor also gets the old one's other plays of the action: an offensive foul's turnover. */
+export function buildCorrections(
+  activePlays: readonly Play[],
+  play: Play,
+  changes: PlayChanges,
+): PlayDraft[] {
+  const corrected = { ...play, ...changes };
+  if (hasSameActor(play, corrected)) return [buildCorrection(corrected)];
+  const { teamId, playerId } = corrected;
+  const movedPlays = activePlays
+    .filter(({ id, actionId }) => actionId === play.actionId && id !== play.id)
+    .filter((other) => hasSameActor(other, play))
+    .map((other) => ({ ...other, teamId, playerId }));
+  return [corrected, ...movedPlays].map(buildCorrection);
+}
+
+export function isAssistFor(assist: Play, shot: Play): boolean {
+  const isBasket = isFieldGoal(shot.type) && getShotPoints(shot.type) > 0;
+  const isByTeammate = assist.teamId === shot.teamId && assist.playerId !== shot.playerId;
+  return assist.type === 'ast' && isBasket && isByTeammate;
+}
+
+/** An assist is its team's next play after the basket. The other team's foul may precede it. */
+export function findAssist(activePlays: readonly Play[], shot: Play): Play | undefined {
+  const shotIndex = activePlays.findIndex(({ id }) => id === shot.id);
+  if (shotIndex === -1) return undefined;
+  const nextPlay = activePlays.slice(shotIndex + 1).find(({ teamId }) => teamId === shot.teamId);
+  return nextPlay && isAssistFor(nextPlay, shot) ? nextPlay : undefined;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
+import { useGameActions, useLocalGame, useLocalGameStore } from '@/hooks/Scoring/useLocalGame';
 import type { LogRow } from '@/services/playQueue/types';
 import { formatClock } from '@/utils/gameClock';
 import { getPeriodName } from '@/utils/periods';
@@ -10,16 +10,19 @@ import {
   changeActor,
   changeLocation,
   changeType,
+  findAssist,
   getAlternativeTypes,
   INSERTABLE_TYPES,
+  isAssistFor,
   type PlayChanges,
 } from '@/utils/scoring/corrections';
 import { describePlay } from '@/utils/scoring/describePlay';
 import { PLAY_TYPE_LABELS } from '@/utils/scoring/labels';
-import type { PlayType } from '@/utils/scoring/types';
+import type { Play, PlayType } from '@/utils/scoring/types';
 
 import { usePlayContext } from '../usePlayContext';
 import { ActorPicker } from './ActorPicker';
+import { AssistQuestion } from './AssistQuestion';
 import { CorrectionMenu, type CorrectionStep } from './CorrectionMenu';
 import { LocationPicker } from './LocationPicker';
 import { TypePicker } from './TypePicker';
@@ -31,7 +34,7 @@ const STEP_PROMPTS: Record<CorrectionStep, string> = {
   insert: 'What happened next?',
 };
 
-/** `row` is an original play. Each choice records its correction and closes the sheet. */
+/** `row` is an original play. Each choice records its correction at once. */
 export function CorrectionSheet({ row, onClose }: { row: LogRow; onClose: () => void }) {
   const actions = useGameActions();
   const context = usePlayContext();
@@ -39,12 +42,22 @@ export function CorrectionSheet({ row, onClose }: { row: LogRow; onClose: () => 
   const tracksClock = useLocalGame((game) => game.tracking.tracksClock);
   const [step, setStep] = useState<CorrectionStep | null>(null);
   const [insertedType, setInsertedType] = useState<PlayType | null>(null);
+  const [orphanedAssist, setOrphanedAssist] = useState<Play | null>(null);
+  const localGameStore = useLocalGameStore();
   const play = row.subject;
+  if (orphanedAssist) return <AssistQuestion assist={orphanedAssist} onClose={onClose} />;
+
+  /** `result` is what `play` has become, or null if it was voided. */
+  function finishEdit(result: Play | null) {
+    const assist = findAssist(localGameStore.getState().activePlays, play);
+    if (assist && !(result && isAssistFor(assist, result))) setOrphanedAssist(assist);
+    else onClose();
+  }
 
   function correctPlay(changes: PlayChanges) {
     const keys = Object.keys(changes) as (keyof PlayChanges)[];
     if (keys.some((key) => changes[key] !== play[key])) actions.correctPlay(play, changes);
-    onClose();
+    finishEdit({ ...play, ...changes });
   }
 
   function getSubtitle(): string {
@@ -66,7 +79,9 @@ export function CorrectionSheet({ row, onClose }: { row: LogRow; onClose: () => 
       footer={step && <Button variant="outline" label="Back" onPress={goBack} />}
       onClose={onClose}
     >
-      {step === null && <CorrectionMenu row={row} onStep={setStep} onDone={onClose} />}
+      {step === null && (
+        <CorrectionMenu row={row} onStep={setStep} onDone={() => finishEdit(null)} />
+      )}
       {step === 'actor' && (
         <ActorPicker
           type={play.type}
