@@ -3,7 +3,7 @@ import { createGameActions, type GameActions } from './gameActions';
 import { GameStore } from './GameStore';
 import { GameSync } from './GameSync';
 import { createLocalGameSelector } from './localGame';
-import { countEntries, isRefused, isUnsent, replaceActions } from './outbox';
+import { countEntries, includeLaterEdits, isRefused, isUnsent, replaceActions } from './outbox';
 import { EMPTY_RECORD, getUserPrefix } from './storageFormat';
 import type { GameQueueState, GameRecord, LocalGame, QueueContext, QueuedAction } from './types';
 
@@ -53,7 +53,8 @@ export class GameQueue {
 
   /** Returns refused actions to `pending`, with their ids and order. */
   async resendActions(actions: QueuedAction[]): Promise<void> {
-    await this.updateActions(actions, { status: 'pending', isResend: true });
+    const resentActions = includeLaterEdits(this.store.getRecord().outbox, actions);
+    await this.updateActions(resentActions, { status: 'pending', isResend: true });
     await this.sync.run();
   }
 

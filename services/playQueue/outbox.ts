@@ -84,6 +84,24 @@ export function applyResults(
   });
 }
 
+/** Adds the refused voids and corrections of `actions`, so that a play returns as it was left. */
+export function includeLaterEdits(
+  outbox: readonly QueuedAction[],
+  actions: readonly QueuedAction[],
+): QueuedAction[] {
+  const includedActions: QueuedAction[] = [];
+  const includedPlayIds = new Set<string | null>();
+  for (const action of outbox.filter(isRefused)) {
+    const isEdit = action.plays.some((play) =>
+      includedPlayIds.has(play.targetPlayId ?? play.replacesPlayId),
+    );
+    if (!isEdit && !actions.some(({ index }) => index === action.index)) continue;
+    includedActions.push(action);
+    action.plays.forEach(({ id }) => includedPlayIds.add(id));
+  }
+  return includedActions;
+}
+
 export function replaceActions(outbox: QueuedAction[], updates: QueuedAction[]): QueuedAction[] {
   const updatesByIndex = new Map(updates.map((action) => [action.index, action]));
   return outbox.map((action) => updatesByIndex.get(action.index) ?? action);

@@ -117,6 +117,19 @@ test('a rejected action does not block the ones after it', async () => {
   expect(device.game.sync).toMatchObject({ state: 'needsReview', rejectedCount: 1 });
 });
 
+test('a resent play that had been undone is resent with its Undo', async () => {
+  const device = await TestDevice.openConsole();
+  device.server.game.status = 'final';
+  device.actions.recordAction([buildDraft('fg2_made')]);
+  device.actions.undo();
+  await advanceTime(1);
+  device.server.game.status = 'live';
+
+  await device.gameQueue.resendActions(device.game.reviewActions.slice(0, 1));
+
+  expect(getStoredTypes(device)).toEqual(['fg2_made', 'void']);
+});
+
 describe('plays that arrive after the game is final', () => {
   async function rejectPlays() {
     const device = await TestDevice.openConsole();
