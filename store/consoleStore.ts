@@ -13,6 +13,7 @@ export type ConsoleOverlay =
         | 'playMenu'
         | 'gameMenu'
         | 'setClock'
+        | 'setPeriod'
         | 'periodEnd'
         | 'fixScore'
         | 'boxScore'

@@ -135,6 +135,15 @@ describe('period end', () => {
     expect(driver.getPathname()).toBe('/score/game-1/finalize');
   });
 
+  test('a game without a clock can return to an earlier period', async () => {
+    const driver = await renderConsole({ game: { tracksClock: false, clock: buildClock(2, 480) } });
+
+    for (const name of ['More', 'Set period', 'Decrease period', 'Set period'])
+      await driver.tap(name);
+
+    expect(screen.getByRole('button', { name: 'End period, 1st quarter' })).toBeOnTheScreen();
+  });
+
   test('a game without a clock ends its periods from the header', async () => {
     const driver = await renderConsole({ windowSize: 'phone', game: { tracksClock: false } });
 

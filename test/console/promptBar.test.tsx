@@ -50,3 +50,23 @@ describe('an expired session', () => {
     expect(screen.getByTestId('prompt')).toHaveTextContent('Who fouled?');
   });
 });
+
+describe('between free throws', () => {
+  test('Undo offers the action before it', async () => {
+    const driver = await renderConsole();
+    for (const name of ['Free throw', /^Made: #12 /, /^Made: #12 /]) await driver.tap(name);
+
+    await driver.tap(/^Undo: /);
+
+    expect(screen.getByRole('button', { name: 'Undo that too' })).toBeOnTheScreen();
+  });
+
+  test('a phone keeps Made and Miss beside a foul-out', async () => {
+    const plays = Array.from({ length: 5 }, () => buildPlay('foul', 'away-5'));
+    const driver = await renderConsole({ windowSize: 'phone', plays });
+
+    for (const name of ['Free throw', /^#12 /]) await driver.tap(name);
+
+    expect(screen.getAllByRole('button', { name: /^(Made|Miss|Sub out)$/ })).toHaveLength(3);
+  });
+});

@@ -10,14 +10,21 @@ import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import type { Entry } from '@/store/entry/types';
 
-import { describeEntry } from './describeEntry';
+import { describeEntry, type EntryOption } from './describeEntry';
 import { getTeamNotice } from './getTeamNotice';
+import { getUnrecordedStarters } from './getUnrecordedStarters';
 import { isClockLeftStopped } from './isClockLeftStopped';
 
 export type PromptContent = {
   tone: 'idle' | 'active' | 'warning' | 'error';
   message: string;
   buttons: ConsoleButtonProps[];
+};
+
+const IDLE_CONTENT: PromptContent = {
+  tone: 'idle',
+  message: 'Tap the court for a shot, or pick a stat',
+  buttons: [],
 };
 
 function getShooterName(entry: Entry, players: RosterPlayer[]): string | null {
@@ -32,6 +39,7 @@ function useProblemContent(): PromptContent | null {
   const openOverlay = useOpenOverlay();
   const alert = useSyncAlert(() => openOverlay({ name: 'sync' }));
   const notice = useLocalGame(useShallow(getTeamNotice));
+  const starters = useLocalGame(useShallow(getUnrecordedStarters));
   const needsClockStart = useLocalGame(isClockLeftStopped);
   const alertContent = alert && {
     tone: alert.tone,
@@ -40,6 +48,13 @@ function useProblemContent(): PromptContent | null {
   };
 
   if (alert?.tone === 'error') return alertContent;
+  if (starters.length > 0) {
+    const buttons = [
+      { label: 'Add them', onPress: () => actions.addStarters(starters) },
+      { label: 'Skip', onPress: () => actions.setStarterIds([]) },
+    ];
+    return { tone: 'warning', message: 'The game began without your starters.', buttons };
+  }
   if (notice) {
     const onPress = () => openOverlay({ name: 'substitution', side: notice.side });
     const buttons = notice.fixLabel ? [{ label: notice.fixLabel, onPress }] : [];
@@ -52,33 +67,15 @@ function useProblemContent(): PromptContent | null {
   return alertContent;
 }
 
-/** The play in progress, or else the first thing about the game that needs the scorer. */
-export function usePromptContent(hasResultButtons: boolean): PromptContent {
+/** The first thing about the game that needs the scorer. */
+function useReminderContent(): PromptContent | null {
   const actions = useGameActions();
-  const dispatch = useDispatch();
   const openOverlay = useOpenOverlay();
-  const entry = useConsole((state) => state.entry);
-  const players = useLocalGame((state) => state.players);
   const previousUndoLabel = useLocalGame((state) => state.previousUndoLabel);
   const problemContent = useProblemContent();
   const isPeriodOver = useIsPeriodOver();
   const period = usePeriod();
 
-  const description = describeEntry(
-    entry,
-    hasResultButtons ? getShooterName(entry, players) : null,
-  );
-  if (description) {
-    const buttons = description.options.map(({ event, ...option }) => ({
-      ...option,
-      onPress: () => dispatch(event),
-    }));
-    return {
-      tone: entry.mode === 'hint' ? 'warning' : 'active',
-      message: description.message,
-      buttons,
-    };
-  }
   if (previousUndoLabel) {
     const buttons = [{ label: 'Undo that too', onPress: () => actions.undoPrevious() }];
     return { tone: 'active', message: `Undone. Before it: ${previousUndoLabel}`, buttons };
@@ -88,11 +85,33 @@ export function usePromptContent(hasResultButtons: boolean): PromptContent {
     const message = 'Time is up. Add any last play first.';
     return { tone: 'active', message, buttons: [{ label: `End ${period.name}`, onPress }] };
   }
-  return (
-    problemContent ?? {
-      tone: 'idle',
-      message: 'Tap the court for a shot, or pick a stat',
-      buttons: [],
-    }
-  );
+  return problemContent;
+}
+
+/** The play in progress, or else a reminder. */
+export function usePromptContent(hasResultButtons: boolean): PromptContent {
+  const dispatch = useDispatch();
+  const entry = useConsole((state) => state.entry);
+  const players = useLocalGame((state) => state.players);
+  const reminder = useReminderContent();
+
+  const shooterName = hasResultButtons ? getShooterName(entry, players) : null;
+  const description = describeEntry(entry, shooterName);
+  if (!description) return reminder ?? IDLE_CONTENT;
+
+  const buildButton = ({ event, ...option }: EntryOption) => ({
+    ...option,
+    onPress: () => dispatch(event),
+  });
+  // Free throw never expires, so between attempts a reminder takes the message and Done's position.
+  if (reminder && entry.mode === 'freeThrow' && entry.shooter && !entry.isReboundOpen) {
+    const resultOptions = description.options.filter(({ event }) => event.type === 'resultTapped');
+    const buttons = [...resultOptions.map(buildButton), ...reminder.buttons.slice(0, 1)];
+    return { ...reminder, buttons };
+  }
+  return {
+    tone: entry.mode === 'hint' ? 'warning' : 'active',
+    message: description.message,
+    buttons: description.options.map(buildButton),
+  };
 }

@@ -13,6 +13,7 @@ import { FixScoreSheet } from './FixScoreSheet';
 import { PeriodEndSheet } from './PeriodEndSheet';
 import { RosterSheet } from './RosterSheet';
 import { SetClockSheet } from './SetClockSheet';
+import { SetPeriodSheet } from './SetPeriodSheet';
 import { SubstitutionSheet } from './SubstitutionSheet';
 import { TrackingSwitches } from './TrackingSwitches';
 import { useGameSection, usePlaySection } from './useMenuSections';
@@ -58,6 +59,8 @@ export function ConsoleOverlays({ isPhone }: { isPhone: boolean }) {
       return <GameMenu onClose={onClose} />;
     case 'setClock':
       return <SetClockSheet onClose={onClose} />;
+    case 'setPeriod':
+      return <SetPeriodSheet onClose={onClose} />;
     case 'periodEnd':
       return <PeriodEndSheet onClose={onClose} />;
     case 'fixScore':
@@ -72,7 +75,12 @@ export function ConsoleOverlays({ isPhone }: { isPhone: boolean }) {
       return <GameLogSheet isOpen onClose={onClose} />;
     case 'tracking':
       return (
-        <Sheet isOpen onClose={onClose} title="What to track">
+        <Sheet
+          isOpen
+          onClose={onClose}
+          title="What to track"
+          subtitle="These apply to the whole game, on every scorer’s device."
+        >
           <TrackingSwitches />
         </Sheet>
       );

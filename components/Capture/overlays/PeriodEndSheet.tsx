@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDispatch } from '@/hooks/Capture/useConsole';
@@ -16,10 +18,18 @@ export function PeriodEndSheet({ onClose }: { onClose: () => void }) {
   const dispatch = useDispatch();
   const openFinalize = useOpenFinalize();
   const { period, periodCount, canEndGame } = usePeriod();
+  const [openedPeriod] = useState(period);
   const scoreCheck = useScoreCheck();
   const isTied = scoreCheck.scores.away === scoreCheck.scores.home;
   const answer = scoreCheck.hasDifference ? 'Adjust and' : 'Yes,';
   const nextPeriodName = getInlinePeriodName(period + 1, periodCount);
+
+  // Another scorer has ended the period, so confirming would end the one after it.
+  const isOutdated = period !== openedPeriod;
+  useEffect(() => {
+    if (isOutdated) onClose();
+  }, [isOutdated, onClose]);
+  if (isOutdated) return null;
 
   function startNextPeriod() {
     // The adjustment comes first, so that it counts in the period that is ending.

@@ -2,11 +2,14 @@ import { View } from 'react-native';
 
 import { StepButtons } from '@/components/Capture/controls/StepButtons';
 import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useTeam } from '@/hooks/Capture/useTeam';
+import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
+import type { LocalGame } from '@/services/playQueue/types';
 import { DISPLAY_SIDES } from '@/utils/gameSides';
 import type { Side } from '@/utils/scoring/types';
 
@@ -14,6 +17,14 @@ import type { ScoreCheck } from './useScoreCheck';
 
 /** The server's limit for one `score_adjustment`. */
 const MAX_POINT_DELTA = 200;
+
+/** The devices are unknown after an offline start, so the log's authors count too. */
+function isScoredByOthers({ deviceId, devices, activePlays }: LocalGame): boolean {
+  const retiredIds = devices.filter((device) => device.isRetired).map((device) => device.deviceId);
+  return [...devices, ...activePlays].some(
+    (source) => source.deviceId !== deviceId && !retiredIds.includes(source.deviceId),
+  );
+}
 
 function ScoreStepper({ side, scoreCheck }: { side: Side; scoreCheck: ScoreCheck }) {
   const styles = useStyles();
@@ -48,12 +59,21 @@ function ScoreStepper({ side, scoreCheck }: { side: Side; scoreCheck: ScoreCheck
 
 export function ScoreSteppers({ scoreCheck }: { scoreCheck: ScoreCheck }) {
   const styles = useStyles();
+  const hasOtherScorer = useLocalGame(isScoredByOthers);
   return (
-    <View style={styles.row}>
-      {DISPLAY_SIDES.map((side) => (
-        <ScoreStepper key={side} side={side} scoreCheck={scoreCheck} />
-      ))}
-    </View>
+    <>
+      <View style={styles.row}>
+        {DISPLAY_SIDES.map((side) => (
+          <ScoreStepper key={side} side={side} scoreCheck={scoreCheck} />
+        ))}
+      </View>
+      {hasOtherScorer && scoreCheck.hasDifference && (
+        <Notice
+          tone="warning"
+          message="Check with the other scorer first. If they have plays that aren’t sent yet, this counts those points twice."
+        />
+      )}
+    </>
   );
 }
 

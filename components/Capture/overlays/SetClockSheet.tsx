@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { NumberPad } from '@/components/Capture/controls/NumberPad';
-import { StepButtons } from '@/components/Capture/controls/StepButtons';
 import { ClockText } from '@/components/Clock/ClockText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { formatClock } from '@/utils/gameClock';
-import { getPeriodName } from '@/utils/periods';
 import { getPeriodSeconds } from '@/utils/scoring/clock';
 
+import { PeriodStepper } from './PeriodStepper';
 import { TallSheet } from './TallSheet';
 
 const MAX_DIGIT_COUNT = 4;
@@ -66,16 +65,7 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
             {error ?? 'Type 142 for 1:42'}
           </AppText>
         </View>
-        <View style={styles.period}>
-          <StepButtons
-            label="period"
-            value={period}
-            min={1}
-            max={Math.max(clock.period, rules.periods)}
-            onChange={setPeriod}
-          />
-          <AppText variant="bodyMedium">{getPeriodName(period, rules.periods)}</AppText>
-        </View>
+        <PeriodStepper value={period} onChange={setPeriod} />
       </View>
       <NumberPad digits={digits} maxLength={MAX_DIGIT_COUNT} onChange={setDigits} />
     </TallSheet>
@@ -84,5 +74,4 @@ export function SetClockSheet({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  period: { alignItems: 'center', gap: 2 },
 });

@@ -48,7 +48,9 @@ export function useGameSection(): MenuSection {
   }
 
   const items: ConsoleButtonProps[] = [
-    { ...buildItem('Set clock', 'time-outline', { name: 'setClock' }), disabled: !tracksClock },
+    tracksClock
+      ? buildItem('Set clock', 'time-outline', { name: 'setClock' })
+      : buildItem('Set period', 'time-outline', { name: 'setPeriod' }),
     buildItem(`End ${period.label}`, 'play-skip-forward-outline', { name: 'periodEnd' }),
     buildItem('Fix score', 'create-outline', { name: 'fixScore' }),
     buildItem('Log', 'list-outline', { name: 'log' }),

@@ -75,7 +75,8 @@ export function StartScreen() {
         <Section title="What will you track?" subtitle={rulesText}>
           <TrackingSwitches />
           <AppText variant="cell" color="textSecondary">
-            First time? Turn both off. You still get a box score.
+            First time? Turn both off. You still get a box score. With two scorers, these apply to
+            both.
           </AppText>
         </Section>
         <View style={[styles.teams, isTablet && styles.teamColumns]}>
