@@ -8,3 +8,8 @@ export const CONSOLE_MAX_FONT_SCALE = 1.15;
 export function ConsoleText(props: ComponentProps<typeof AppText>) {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={CONSOLE_MAX_FONT_SCALE} {...props} />;
 }
+
+/** A number or short word that always fits, which is cheaper to draw without truncation. */
+export function ConsoleMark(props: ComponentProps<typeof AppText>) {
+  return <AppText maxFontSizeMultiplier={CONSOLE_MAX_FONT_SCALE} {...props} />;
+}

@@ -1,17 +1,18 @@
-import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
 import { ConsoleText } from '@/components/Capture/controls/ConsoleText';
-import { radius } from '@/constants/tokens';
-import { createStyles } from '@/contexts/ThemeContext';
+import { useTheme } from '@/contexts/ThemeContext';
 
 import { getFoulStatus } from './playerText';
 
-const DOT_SIZE = 7;
+const HEIGHT = 16;
+const DOT_RADIUS = 3;
+const DOT_SPACING = 10;
 
 type FoulDotsProps = { foulCount: number; foulOutCount: number };
 
 export function FoulDots({ foulCount, foulOutCount }: FoulDotsProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const status = getFoulStatus(foulCount, foulOutCount);
   if (status === 'out') {
     return (
@@ -20,25 +21,19 @@ export function FoulDots({ foulCount, foulOutCount }: FoulDotsProps) {
       </ConsoleText>
     );
   }
-  const filledStyle = status === 'trouble' ? styles.trouble : styles.filled;
+  const foulColor = status === 'trouble' ? colors.red : colors.textSecondary;
   return (
-    <View style={styles.row}>
+    <Svg width={foulOutCount * DOT_SPACING} height={HEIGHT}>
       {Array.from({ length: foulOutCount }, (_, index) => (
-        <View key={index} style={[styles.dot, index < foulCount && filledStyle]} />
+        <Circle
+          key={index}
+          cx={index * DOT_SPACING + DOT_RADIUS + 1}
+          cy={HEIGHT / 2}
+          r={DOT_RADIUS}
+          fill={index < foulCount ? foulColor : 'none'}
+          stroke={index < foulCount ? foulColor : colors.outline}
+        />
       ))}
-    </View>
+    </Svg>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  row: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.full,
-  },
-  filled: { borderColor: colors.textSecondary, backgroundColor: colors.textSecondary },
-  trouble: { borderColor: colors.red, backgroundColor: colors.red },
-}));

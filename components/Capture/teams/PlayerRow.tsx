@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ConsoleText } from '@/components/Capture/controls/ConsoleText';
+import { ConsoleMark, ConsoleText } from '@/components/Capture/controls/ConsoleText';
 import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { useFoulOutCount, usePlayerCounts, useTeam } from '@/hooks/Capture/useTeam';
@@ -31,18 +31,18 @@ export function PlayerRow({ side, player, isDense }: PlayerRowProps) {
       <View style={layoutStyles.fill}>
         <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>{player.displayName}</ConsoleText>
         {isDense && (
-          <ConsoleText variant="caption" color="textSecondary">
+          <ConsoleMark variant="caption" color="textSecondary">
             {counts.points} PTS
-          </ConsoleText>
+          </ConsoleMark>
         )}
         <FoulDots foulCount={counts.fouls} foulOutCount={foulOutCount} />
       </View>
       {!isDense && (
         <View style={styles.points}>
-          <ConsoleText variant="statValue">{counts.points}</ConsoleText>
-          <ConsoleText variant="overline" color="textSecondary">
+          <ConsoleMark variant="statValue">{counts.points}</ConsoleMark>
+          <ConsoleMark variant="overline" color="textSecondary">
             PTS
-          </ConsoleText>
+          </ConsoleMark>
         </View>
       )}
     </TargetRow>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ConsoleText } from '@/components/Capture/controls/ConsoleText';
+import { ConsoleMark, ConsoleText } from '@/components/Capture/controls/ConsoleText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
@@ -29,6 +29,11 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
   const jersey = player?.jersey ?? '';
   const name = player?.displayName ?? 'Team';
   const label = getTargetLabel(player, team.name);
+  const madeMark = (
+    <ConsoleMark variant="bodyBold" color="onTeam">
+      MADE
+    </ConsoleMark>
+  );
   return (
     <View style={styles.row}>
       <Touchable
@@ -40,24 +45,27 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
           { backgroundColor: team.color },
         ]}
       >
-        <ConsoleText
-          variant={isDense ? 'scoreSmall' : 'display'}
-          color="onTeam"
-          style={!isDense && styles.jersey}
-        >
-          {isDense ? jersey || name : jersey}
-        </ConsoleText>
-        <View style={!isDense && styles.texts}>
-          <ConsoleText variant="bodyBold" color="onTeam">
-            MADE
-          </ConsoleText>
-          {!isDense && (
-            <ConsoleText variant="caption" color="onTeam">
-              {name}
+        {isDense ? (
+          <>
+            <ConsoleText variant="scoreSmall" color="onTeam">
+              {jersey || name}
             </ConsoleText>
-          )}
-        </View>
-        {!isDense && <Icon name="checkmark-circle" size={22} color="onTeam" />}
+            {madeMark}
+          </>
+        ) : (
+          <>
+            <ConsoleMark variant="display" color="onTeam" style={styles.jersey}>
+              {jersey}
+            </ConsoleMark>
+            <View style={styles.texts}>
+              {madeMark}
+              <ConsoleText variant="caption" color="onTeam">
+                {name}
+              </ConsoleText>
+            </View>
+            <Icon name="checkmark-circle" size={22} color="onTeam" />
+          </>
+        )}
       </Touchable>
       <Touchable
         aria-label={`Miss: ${label}`}
@@ -65,7 +73,7 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
         style={styles.miss}
       >
         <Icon name="close" size={22} />
-        <ConsoleText variant="captionMedium">MISS</ConsoleText>
+        <ConsoleMark variant="captionMedium">MISS</ConsoleMark>
       </Touchable>
     </View>
   );
