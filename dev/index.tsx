@@ -13,6 +13,7 @@ import { createFakeBilling } from '@/test/support/fakeBilling';
 
 import { browserServices } from './standIns/browserServices';
 import { createFakePushGateway } from './standIns/fakePushGateway';
+import { pressButtonsOnRelease } from './standIns/pressButtonsOnRelease';
 
 declare global {
   /** Set by the end-to-end harness before the bundle loads. */
@@ -36,6 +37,8 @@ const services: Services = {
   billing: createFakeBilling(),
   ...(isBrowser && browserServices),
 };
+
+if (isBrowser) pressButtonsOnRelease();
 
 // In a browser, the sign-in popup loads this bundle only to pass the code to its opener.
 const isSignInPopup = maybeCompleteAuthSession().type === 'success';
