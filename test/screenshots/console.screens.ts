@@ -81,6 +81,18 @@ defineScreens([
   buildMenuScreen('set-clock', 'Set clock'),
   buildMenuScreen('period-end', /^End /),
   buildMenuScreen('fix-score', 'Fix score'),
+  buildLiveScreen('fix-score-warning', (consolePage) =>
+    consolePage.tap('More', 'Fix score', /^Increase score, North/),
+  ),
+  buildLiveScreen('set-period', async (consolePage) => {
+    await consolePage.tap('More', 'Tracking');
+    await consolePage.page.getByRole('switch', { name: 'Run the clock' }).tap();
+    await consolePage.tap('Close', 'More', 'Set period');
+  }),
+  buildLiveScreen('free-throw', async (consolePage, isTablet) => {
+    await consolePage.tap('Free throw');
+    await consolePage.tap(...(isTablet ? [/^Miss: #.*, Northside Hawks/] : [SHOOTER_NAME, 'Miss']));
+  }),
   buildMenuScreen('rosters', 'Rosters'),
   buildMenuScreen('tracking', 'Tracking'),
   buildMenuScreen('exit', 'Exit'),
