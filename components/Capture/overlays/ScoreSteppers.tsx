@@ -67,10 +67,11 @@ export function ScoreSteppers({ scoreCheck }: { scoreCheck: ScoreCheck }) {
           <ScoreStepper key={side} side={side} scoreCheck={scoreCheck} />
         ))}
       </View>
-      {hasOtherScorer && scoreCheck.hasDifference && (
+      {/* Shown from the start, because a sheet that grew would move the buttons under a finger. */}
+      {hasOtherScorer && (
         <Notice
-          tone="warning"
-          message="Check with the other scorer first. If they have plays that aren’t sent yet, this counts those points twice."
+          tone={scoreCheck.hasDifference ? 'warning' : 'info'}
+          message="Check with the other scorer first. Points that they haven’t sent yet would count twice."
         />
       )}
     </>
