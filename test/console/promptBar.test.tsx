@@ -61,6 +61,16 @@ describe('between free throws', () => {
     expect(screen.getByRole('button', { name: 'Undo that too' })).toBeOnTheScreen();
   });
 
+  test('a reminder without a button keeps Done, so that Made and Miss do not move', async () => {
+    const plays = Array.from({ length: 5 }, () => buildPlay('foul', 'away-5'));
+    const game = { tracksSubstitutions: false };
+    const driver = await renderConsole({ windowSize: 'phone', game, plays });
+
+    for (const name of ['Free throw', /^#12 /]) await driver.tap(name);
+
+    expect(screen.getAllByRole('button', { name: /^(Made|Miss|Done)$/ })).toHaveLength(3);
+  });
+
   test('a phone keeps Made and Miss beside a foul-out', async () => {
     const plays = Array.from({ length: 5 }, () => buildPlay('foul', 'away-5'));
     const driver = await renderConsole({ windowSize: 'phone', plays });

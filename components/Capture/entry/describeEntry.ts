@@ -10,7 +10,7 @@ import type {
   StatVariant,
 } from '@/store/entry/types';
 
-export type EntryOption = {
+type EntryOption = {
   label: string;
   event: EntryEvent;
   tone?: ConsoleButtonTone;

@@ -10,7 +10,7 @@ import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import type { RosterPlayer } from '@/services/playQueue/types';
 import type { Entry } from '@/store/entry/types';
 
-import { describeEntry, type EntryOption } from './describeEntry';
+import { describeEntry } from './describeEntry';
 import { getTeamNotice } from './getTeamNotice';
 import { getUnrecordedStarters } from './getUnrecordedStarters';
 import { isClockLeftStopped } from './isClockLeftStopped';
@@ -99,19 +99,19 @@ export function usePromptContent(hasResultButtons: boolean): PromptContent {
   const description = describeEntry(entry, shooterName);
   if (!description) return reminder ?? IDLE_CONTENT;
 
-  const buildButton = ({ event, ...option }: EntryOption) => ({
+  const buttons = description.options.map(({ event, ...option }) => ({
     ...option,
     onPress: () => dispatch(event),
-  });
-  // Free throw never expires, so between attempts a reminder takes the message and Done's position.
+  }));
+  // Free throw never expires, so between attempts a reminder shows. Its button replaces only the
+  // last one, Done, so that Made and Miss keep their positions.
   if (reminder && entry.mode === 'freeThrow' && entry.shooter && !entry.isReboundOpen) {
-    const resultOptions = description.options.filter(({ event }) => event.type === 'resultTapped');
-    const buttons = [...resultOptions.map(buildButton), ...reminder.buttons.slice(0, 1)];
-    return { ...reminder, buttons };
+    const [reminderButton] = reminder.buttons;
+    return {
+      ...reminder,
+      buttons: reminderButton ? [...buttons.slice(0, -1), reminderButton] : buttons,
+    };
   }
-  return {
-    tone: entry.mode === 'hint' ? 'warning' : 'active',
-    message: description.message,
-    buttons: description.options.map(buildButton),
-  };
+  const tone = entry.mode === 'hint' ? 'warning' : 'active';
+  return { tone, message: description.message, buttons };
 }
