@@ -41,10 +41,15 @@ function getUndoClock(recorder: ActionRecorder, log: ResolvedLog, target: UndoTa
   if (!periodEnd) return undefined;
   const { period } = periodEnd;
   const clockPeriod = recorder.getState().clock.period;
+  // Another scorer's end of the same period, or a later play of this device.
+  const isSuperseded = log.activePlays.some((play) =>
+    play.type === 'period_end'
+      ? play.period >= period && play.id !== periodEnd.id
+      : play.period > period && play.deviceId === periodEnd.deviceId,
+  );
   const hasGameMovedOn = target.isRestore
     ? clockPeriod !== period
-    : clockPeriod > period + 1 ||
-      log.activePlays.some((play) => play.period > period && play.deviceId === periodEnd.deviceId);
+    : clockPeriod > period + 1 || isSuperseded;
   return hasGameMovedOn ? undefined : getPeriodEndClock(recorder, period, target.isRestore);
 }
 
@@ -122,7 +127,7 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
       });
     },
 
-    /** Records `starters` at the tip-off of a game that another scorer has started. */
+    /** Records `starters` behind the first play of a game that another scorer has started. */
     addStarters(starters: RosterPlayer[]): void {
       const clockSec = getPeriodSeconds(recorder.getState().rules, 1);
       const insertAfterPlayId = recorder.getLog().entries[0]?.id;

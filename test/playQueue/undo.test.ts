@@ -163,6 +163,16 @@ describe('a period that was ended by mistake', () => {
     expect(device.game.clock).toMatchObject({ period: 1, clockSec: 332, isRunning: false });
   });
 
+  test('stays ended after Undo if another scorer ended it too', async () => {
+    const device = await endPeriodEarly();
+    device.server.addPlays([{ type: 'period_end', period: 1, clockSec: 0 }]);
+    await device.openGame();
+
+    await pressUndo(device);
+
+    expect(device.game.clock).toMatchObject({ period: 2, clockSec: 480 });
+  });
+
   test('ends again with Redo', async () => {
     const device = await endPeriodEarly();
 
