@@ -44,7 +44,7 @@ function deriveFromLog(input: DerivationInput, deviceId: string, getLogRows: Log
   });
 
   const undoTarget = findUndoTarget(derived, deviceId);
-  const previousTarget = findPreviousUndoTarget(derived, deviceId);
+  const previousTarget = undoTarget?.isRestore ? findPreviousUndoTarget(derived, deviceId) : null;
   const removedIds = new Set(game.players.filter((player) => player.isRemoved).map(({ id }) => id));
   // A removed player stays selectable while on court, so that they can be substituted.
   const getRoster = (teamId: string, onCourtIds: string[]) =>
@@ -80,6 +80,14 @@ function deriveFromLog(input: DerivationInput, deviceId: string, getLogRows: Log
   } satisfies Partial<LocalGame>;
 }
 
+/** New `activePlays` are taken as they are, because comparing them walks the whole game. */
+function shareUnchangedParts(previous: LocalGame | undefined, next: LocalGame): LocalGame {
+  if (!previous) return next;
+  const { activePlays } = next;
+  const base = activePlays === previous.activePlays ? previous : { ...previous, activePlays };
+  return replaceEqualDeep(base, next);
+}
+
 /**
  * Returns a selector of the console's view, which is null until the game has been downloaded.
  * The log is derived again only when it changed, and every unchanged part keeps its reference.
@@ -97,7 +105,7 @@ export function createLocalGameSelector(deviceId: string) {
       previous && isSameInput(previous.input, input)
         ? previous.localGame
         : deriveFromLog(input, deviceId, getLogRows);
-    const localGame = replaceEqualDeep(previous?.localGame, {
+    const localGame = shareUnchangedParts(previous?.localGame, {
       ...derived,
       starterIds: draft?.starterIds ?? [],
       sync: getSyncStatus(state),
