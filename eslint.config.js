@@ -58,6 +58,10 @@ module.exports = defineConfig([
           selector: 'JSXAttribute[name.name="aria-live"]',
           message: 'Text ignores aria-live, and so does iOS. Use useChangeAnnouncement.',
         },
+        {
+          selector: 'JSXFragment > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside Text is an error on a device, and invisible in a browser.',
+        },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', 'crypto'],
     },

@@ -25,7 +25,6 @@ const openOrganizationForm = () => router.push('/organizations/new');
 function WelcomeState() {
   return (
     <>
-      {' '}
       <StateView
         icon="basketball-outline"
         title="Put your games online"

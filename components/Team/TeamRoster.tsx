@@ -46,7 +46,6 @@ export function TeamRoster({ team: { roster, color } }: { team: Schema<'TeamPage
   }
   return (
     <>
-      {' '}
       <Columns>
         <RosterGroup players={roster.slice(0, firstColumnLength)} color={color} />
         {roster.length > firstColumnLength && (
