@@ -1,3 +1,4 @@
+import { buildSubstitutionDraft } from '@/utils/scoring/buildSubstitutionDraft';
 import { getPeriodSeconds } from '@/utils/scoring/clock';
 import { buildCorrections, type PlayChanges } from '@/utils/scoring/corrections';
 import type { ResolvedLog } from '@/utils/scoring/resolveLog';
@@ -35,7 +36,7 @@ function getPeriodEndClock(
   return { period, clockSec: isEnded ? 0 : clockSec, isRunning: false };
 }
 
-/** Undo and Redo of a `period_end` move the clock, unless the game has moved on. */
+/** Undo and Redo of a `period_end` move the clock, unless the game is past that period end. */
 function getUndoClock(recorder: ActionRecorder, log: ResolvedLog, target: UndoTarget) {
   const periodEnd = target.plays.find((play) => play.type === 'period_end');
   if (!periodEnd) return undefined;
@@ -47,10 +48,10 @@ function getUndoClock(recorder: ActionRecorder, log: ResolvedLog, target: UndoTa
       ? play.period >= period && play.id !== periodEnd.id
       : play.period > period && play.deviceId === periodEnd.deviceId,
   );
-  const hasGameMovedOn = target.isRestore
+  const isPastPeriodEnd = target.isRestore
     ? clockPeriod !== period
     : clockPeriod > period + 1 || isSuperseded;
-  return hasGameMovedOn ? undefined : getPeriodEndClock(recorder, period, target.isRestore);
+  return isPastPeriodEnd ? undefined : getPeriodEndClock(recorder, period, target.isRestore);
 }
 
 function applyUndo(recorder: ActionRecorder, log: ResolvedLog, target: UndoTarget | null): void {
@@ -59,10 +60,6 @@ function applyUndo(recorder: ActionRecorder, log: ResolvedLog, target: UndoTarge
     plays: target.isRestore ? buildRestores(log, target.plays) : buildVoids(target.plays),
     clock: getUndoClock(recorder, log, target),
   });
-}
-
-function buildSubIn({ id, teamId }: RosterPlayer): PlayDraft {
-  return { type: 'sub_in', teamId, playerId: id };
 }
 
 export function createGameActions(context: QueueContext, recorder: ActionRecorder) {
@@ -80,7 +77,8 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
 
     undoPrevious(): void {
       const log = recorder.getLog();
-      applyUndo(recorder, log, findPreviousUndoTarget(log, context.deviceId));
+      const undoTarget = findUndoTarget(log, context.deviceId);
+      applyUndo(recorder, log, findPreviousUndoTarget(log, context.deviceId, undoTarget));
     },
 
     voidPlays: (plays: Play[]) => recordAction(buildVoids(plays)),
@@ -98,6 +96,9 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
 
     /** An omitted field keeps its current value. */
     setClock: (clock: ClockChange) => recorder.record({ clock }),
+
+    startPeriod: (period: number) =>
+      recorder.record({ clock: getPeriodStartClock(recorder, period) }),
 
     /** `period` defaults to the clock's. */
     endPeriod(options: { startsNextPeriod: boolean; period?: number }): void {
@@ -119,10 +120,11 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
     startGame(): void {
       const { players, draft, tracking } = recorder.getState();
       const starters = players.filter((player) => draft.starterIds.includes(player.id));
+      const plays = starters.map((player) => buildSubstitutionDraft('sub_in', player));
       // Starters that are left in the draft would be offered if tracking is turned on later.
       if (!tracking.tracksSubstitutions) recorder.updateDraft({ starterIds: [] });
       recorder.record({
-        plays: tracking.tracksSubstitutions ? starters.map(buildSubIn) : [],
+        plays: tracking.tracksSubstitutions ? plays : [],
         clock: getPeriodStartClock(recorder, 1),
       });
     },
@@ -133,7 +135,7 @@ export function createGameActions(context: QueueContext, recorder: ActionRecorde
       const insertAfterPlayId = recorder.getLog().entries[0]?.id;
       recordAction(
         starters.map((player) => ({
-          ...buildSubIn(player),
+          ...buildSubstitutionDraft('sub_in', player),
           period: 1,
           clockSec,
           insertAfterPlayId,

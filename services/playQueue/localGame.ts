@@ -44,7 +44,7 @@ function deriveFromLog(input: DerivationInput, deviceId: string, getLogRows: Log
   });
 
   const undoTarget = findUndoTarget(derived, deviceId);
-  const previousTarget = undoTarget?.isRestore ? findPreviousUndoTarget(derived, deviceId) : null;
+  const previousTarget = findPreviousUndoTarget(derived, deviceId, undoTarget);
   const removedIds = new Set(game.players.filter((player) => player.isRemoved).map(({ id }) => id));
   // A removed player stays selectable while on court, so that they can be substituted.
   const getRoster = (teamId: string, onCourtIds: string[]) =>
@@ -90,7 +90,8 @@ function shareUnchangedParts(previous: LocalGame | undefined, next: LocalGame): 
 
 /**
  * Returns a selector of the console's view, which is null until the game has been downloaded.
- * The log is derived again only when it changed, and every unchanged part keeps its reference.
+ * The log is derived again only when it changed. Unchanged parts other than `activePlays` and
+ * `getLogRows` then keep their references.
  */
 export function createLocalGameSelector(deviceId: string) {
   const getLogRows = createLogRowsCache();

@@ -46,11 +46,14 @@ export function findUndoTarget(log: ResolvedLog, deviceId: string): UndoTarget |
 }
 
 /** Directly after an Undo, returns the device's latest action that still counts. */
-export function findPreviousUndoTarget(log: ResolvedLog, deviceId: string): UndoTarget | null {
+export function findPreviousUndoTarget(
+  log: ResolvedLog,
+  deviceId: string,
+  undoTarget: UndoTarget | null,
+): UndoTarget | null {
+  if (!undoTarget?.isRestore) return null;
   const devicePlays = getDevicePlays(log, deviceId);
   if (devicePlays.at(-1)?.type !== 'void') return null;
-  const undoTarget = findUndoTarget(log, deviceId);
-  if (!undoTarget?.isRestore) return null;
 
   const activePlays = devicePlays.filter(
     (play) => play.type !== 'void' && !log.voidedIds.has(play.id),

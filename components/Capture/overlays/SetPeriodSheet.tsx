@@ -3,18 +3,16 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useGameActions, useLocalGame } from '@/hooks/Scoring/useLocalGame';
-import { getPeriodSeconds } from '@/utils/scoring/clock';
 
 import { PeriodStepper } from './PeriodStepper';
 
 /** Takes the role of SetClockSheet in a game without a clock. */
 export function SetPeriodSheet({ onClose }: { onClose: () => void }) {
   const actions = useGameActions();
-  const rules = useLocalGame((state) => state.rules);
   const [period, setPeriod] = useState(useLocalGame(({ clock }) => clock.period));
 
   function savePeriod() {
-    actions.setClock({ period, clockSec: getPeriodSeconds(rules, period), isRunning: false });
+    actions.startPeriod(period);
     onClose();
   }
 

@@ -1,5 +1,6 @@
 import type { LocalGame, RosterPlayer } from '@/services/playQueue/types';
 import { DISPLAY_SIDES } from '@/utils/gameSides';
+import { buildSubstitutionDraft } from '@/utils/scoring/buildSubstitutionDraft';
 import type { PlayDraft, Side } from '@/utils/scoring/types';
 
 type Lineups = Pick<LocalGame, 'players' | 'rosters'> & { onCourtIds: Record<Side, string[]> };
@@ -26,11 +27,7 @@ export function planSubstitution(
 /** Each team's `sub_out` plays come first, so that entering players take the freed slots. */
 export function buildSubstitutionDrafts(plans: Record<Side, TeamSubstitution>): PlayDraft[] {
   return DISPLAY_SIDES.flatMap((side) => [
-    ...plans[side].leaving.map((player) => buildDraft('sub_out', player)),
-    ...plans[side].entering.map((player) => buildDraft('sub_in', player)),
+    ...plans[side].leaving.map((player) => buildSubstitutionDraft('sub_out', player)),
+    ...plans[side].entering.map((player) => buildSubstitutionDraft('sub_in', player)),
   ]);
-}
-
-function buildDraft(type: 'sub_in' | 'sub_out', { id, teamId }: RosterPlayer): PlayDraft {
-  return { type, teamId, playerId: id };
 }

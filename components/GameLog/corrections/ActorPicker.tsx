@@ -2,11 +2,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { PlayerTile } from '@/components/Capture/controls/PlayerTile';
 import { TileGrid } from '@/components/Capture/controls/TileGrid';
+import { getTargetLabel } from '@/components/Capture/teams/playerText';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/tokens';
 import { useLocalGame } from '@/hooks/Scoring/useLocalGame';
 import { DISPLAY_SIDES, getTeam } from '@/utils/gameSides';
-import { formatNameWithJersey } from '@/utils/playerNames';
 import { canBeTeamPlay, canHavePlayer } from '@/utils/scoring/corrections';
 import type { Play, PlayType } from '@/utils/scoring/types';
 import { getTeamInitials } from '@/utils/teamInitials';
@@ -28,13 +28,13 @@ export function ActorPicker({ type, current, onSelect }: ActorPickerProps) {
       playerId: player.id,
       title: player.jersey,
       caption: player.displayName,
-      label: formatNameWithJersey(player),
+      label: getTargetLabel(player, team.name),
     }));
     const teamTile = {
       playerId: null,
       title: getTeamInitials(team.name),
       caption: 'Team',
-      label: 'Team',
+      label: getTargetLabel(null, team.name),
     };
     const tiles = [
       ...(canHavePlayer(type) ? playerTiles : []),
@@ -51,7 +51,7 @@ export function ActorPicker({ type, current, onSelect }: ActorPickerProps) {
               caption={caption}
               teamColor={team.color}
               tone={current?.teamId === team.id && current.playerId === playerId ? 'muted' : 'team'}
-              accessibilityLabel={`${label}, ${team.name}`}
+              accessibilityLabel={label}
               onPress={() => onSelect({ teamId: team.id, playerId })}
             />
           ))}
