@@ -31,19 +31,24 @@ export function isAfterFreeThrow(side: Side, context: EntryContext): boolean {
   return play?.teamId === context.teams[side].id && FREE_THROW_TYPES.includes(play.type);
 }
 
-/** One team's half of a two-sided play, such as the steal of a turnover. */
-type PlayHalf = { side: Side; types: readonly PlayType[] };
+/** One team's part of a play that involves both, such as the steal of a turnover. */
+type LinkedPlay = { side: Side; types: readonly PlayType[] };
 
-/** Whether the log ends with more of the `other` half than of `own`, so that `own` completes one. */
-export function isAwaitingHalf(own: PlayHalf, other: PlayHalf, context: EntryContext): boolean {
+/** Whether the log ends with more plays of `counterpart` than of `own`. */
+export function hasUnpairedCounterpart(
+  own: LinkedPlay,
+  counterpart: LinkedPlay,
+  context: EntryContext,
+): boolean {
   const { activePlays, teams } = context;
-  const isPartOf = ({ side, types }: PlayHalf, play: (typeof activePlays)[number]) =>
+  const isPartOf = ({ side, types }: LinkedPlay, play: (typeof activePlays)[number]) =>
     play.teamId === teams[side].id && types.includes(play.type);
   const lastUnrelatedIndex = activePlays.findLastIndex(
-    (play) => !isPartOf(own, play) && !isPartOf(other, play),
+    (play) => !isPartOf(own, play) && !isPartOf(counterpart, play),
   );
   const latestPlays = activePlays.slice(lastUnrelatedIndex + 1);
-  const countHalves = (half: PlayHalf) =>
-    latestPlays.filter((play) => isPartOf(half, play) && play.type === half.types[0]).length;
-  return countHalves(other) > countHalves(own);
+  const countOccurrences = (linkedPlay: LinkedPlay) =>
+    latestPlays.filter((play) => isPartOf(linkedPlay, play) && play.type === linkedPlay.types[0])
+      .length;
+  return countOccurrences(counterpart) > countOccurrences(own);
 }

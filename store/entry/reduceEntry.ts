@@ -26,7 +26,11 @@ export function canExpire(entry: Entry): boolean {
   return entry.mode === 'prompt' || entry.mode === 'hint';
 }
 
-function tapTargetAtLine(entry: FreeThrowEntry, target: Target, context: EntryContext): Transition {
+function tapTargetDuringFreeThrows(
+  entry: FreeThrowEntry,
+  target: Target,
+  context: EntryContext,
+): Transition {
   const { shooter } = entry;
   // The shooter is tapped again for the next attempt. Their own rebound takes the Rebound button.
   if (isSelectedShooter(entry, target)) return { entry };
@@ -44,7 +48,7 @@ function tapTarget(entry: Entry, target: Target, context: EntryContext): Transit
     case 'shot':
       return { entry: { ...entry, shooter: target } };
     case 'freeThrow':
-      return tapTargetAtLine(entry, target, context);
+      return tapTargetDuringFreeThrows(entry, target, context);
     case 'stat':
       return recordStat(entry, target, context);
     case 'prompt':

@@ -1,7 +1,7 @@
 import { getOppositeSide } from '@/utils/gameSides';
 import type { PlayType } from '@/utils/scoring/types';
 
-import { hasOpenMiss, isAwaitingHalf } from './recentPlays';
+import { hasOpenMiss, hasUnpairedCounterpart } from './recentPlays';
 import { recordRebound } from './shots';
 import { buildDraft, canAnswerPrompt } from './targets';
 import type { Entry, EntryContext, Prompt, Stat, StatEntry, Target, Transition } from './types';
@@ -47,9 +47,9 @@ function buildCounterpartPrompt(kind: StatKind, target: Target, context: EntryCo
   if (!hasCounterpart(kind)) return null;
   const side = getOppositeSide(target.side);
   const prompt: Prompt = { kind: COUNTERPARTS[kind], side };
-  const ownHalf = { side: target.side, types: PLAY_TYPES[kind] };
+  const ownPlay = { side: target.side, types: PLAY_TYPES[kind] };
   // Asking for a counterpart that is already in the log would record it twice.
-  if (isAwaitingHalf(ownHalf, { side, types: PLAY_TYPES[COUNTERPARTS[kind]] }, context))
+  if (hasUnpairedCounterpart(ownPlay, { side, types: PLAY_TYPES[COUNTERPARTS[kind]] }, context))
     return null;
   const canBeAnswered =
     context.teams[side].hasRoster || canAnswerPrompt(prompt, { side, playerId: null });

@@ -49,6 +49,6 @@ export function isAwaitingShooter(entry: Entry): boolean {
  * After a free throw only its shooter's row stays split, so that a late tap on the rebounder
  * cannot score a point.
  */
-export function isAtFreeThrowLine(entry: Entry, target: Target): boolean {
+export function isFreeThrowShooter(entry: Entry, target: Target): boolean {
   return entry.mode === 'freeThrow' && isSameTarget(entry.shooter, target);
 }

@@ -10,6 +10,6 @@ export function ConsoleText(props: ComponentProps<typeof AppText>) {
 }
 
 /** A number or short word that always fits, which is cheaper to draw without truncation. */
-export function ConsoleMark(props: ComponentProps<typeof AppText>) {
+export function UntruncatedText(props: ComponentProps<typeof AppText>) {
   return <AppText maxFontSizeMultiplier={CONSOLE_MAX_FONT_SCALE} {...props} />;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ConsoleMark, ConsoleText } from '@/components/Capture/controls/ConsoleText';
+import { ConsoleText, UntruncatedText } from '@/components/Capture/controls/ConsoleText';
 import { layoutStyles } from '@/components/Capture/controls/layoutStyles';
 import { JerseyDisc } from '@/components/ui/JerseyDisc';
 import { useFoulOutCount, usePlayerCounts, useTeam } from '@/hooks/Capture/useTeam';
@@ -31,18 +31,18 @@ export function PlayerRow({ side, player, isDense }: PlayerRowProps) {
       <View style={layoutStyles.fill}>
         <ConsoleText variant={isDense ? 'bodyMedium' : 'label'}>{player.displayName}</ConsoleText>
         {isDense && (
-          <ConsoleMark variant="caption" color="textSecondary">
+          <UntruncatedText variant="caption" color="textSecondary">
             {counts.points} PTS
-          </ConsoleMark>
+          </UntruncatedText>
         )}
         <FoulDots foulCount={counts.fouls} foulOutCount={foulOutCount} />
       </View>
       {!isDense && (
         <View style={styles.points}>
-          <ConsoleMark variant="statValue">{counts.points}</ConsoleMark>
-          <ConsoleMark variant="overline" color="textSecondary">
+          <UntruncatedText variant="statValue">{counts.points}</UntruncatedText>
+          <UntruncatedText variant="overline" color="textSecondary">
             PTS
-          </ConsoleMark>
+          </UntruncatedText>
         </View>
       )}
     </TargetRow>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ConsoleMark, ConsoleText } from '@/components/Capture/controls/ConsoleText';
+import { ConsoleText, UntruncatedText } from '@/components/Capture/controls/ConsoleText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CONSOLE_TARGET_SIZE } from '@/constants/console';
@@ -29,10 +29,10 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
   const jersey = player?.jersey ?? '';
   const name = player?.displayName ?? 'Team';
   const label = getTargetLabel(player, team.name);
-  const madeMark = (
-    <ConsoleMark variant="bodyBold" color="onTeam">
+  const madeText = (
+    <UntruncatedText variant="bodyBold" color="onTeam">
       MADE
-    </ConsoleMark>
+    </UntruncatedText>
   );
   return (
     <View style={styles.row}>
@@ -50,15 +50,15 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
             <ConsoleText variant="scoreSmall" color="onTeam">
               {jersey || name}
             </ConsoleText>
-            {madeMark}
+            {madeText}
           </>
         ) : (
           <>
-            <ConsoleMark variant="display" color="onTeam" style={styles.jersey}>
+            <UntruncatedText variant="display" color="onTeam" style={styles.jersey}>
               {jersey}
-            </ConsoleMark>
+            </UntruncatedText>
             <View style={styles.texts}>
-              {madeMark}
+              {madeText}
               <ConsoleText variant="caption" color="onTeam">
                 {name}
               </ConsoleText>
@@ -73,7 +73,7 @@ export function ResultButtons({ side, player, isDense }: RowProps) {
         style={styles.miss}
       >
         <Icon name="close" size={22} />
-        <ConsoleMark variant="captionMedium">MISS</ConsoleMark>
+        <UntruncatedText variant="captionMedium">MISS</UntruncatedText>
       </Touchable>
     </View>
   );

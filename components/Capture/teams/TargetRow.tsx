@@ -6,7 +6,7 @@ import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useConsole, useDispatch } from '@/hooks/Capture/useConsole';
 import { useTeam } from '@/hooks/Capture/useTeam';
-import { isAtFreeThrowLine, isSuggested } from '@/store/entry/targets';
+import { isFreeThrowShooter, isSuggested } from '@/store/entry/targets';
 import type { Target } from '@/store/entry/types';
 
 import { getTargetLabel } from './playerText';
@@ -31,7 +31,7 @@ export function TargetRow({ side, player, isDense, summary, children }: TargetRo
   const team = useTeam(side);
   const target = { side, playerId: player?.id ?? null };
   const label = getTargetLabel(player, team.name);
-  const isSplit = useConsole(({ entry }) => isAtFreeThrowLine(entry, target));
+  const isSplit = useConsole(({ entry }) => isFreeThrowShooter(entry, target));
   if (isSplit) return <ResultButtons side={side} player={player} isDense={isDense} />;
   return (
     <Touchable
