@@ -73,6 +73,24 @@ defineScreens([
   defineCorrectionScreen('correction-player', 'Change player'),
   defineCorrectionScreen('correction-location', 'Change location'),
   defineCorrectionScreen('correction-insert', 'Insert a missed play after this'),
+  defineConsoleScreen('correction-assist', async ({ page, isTablet }) => {
+    await recordStat(page, 'Assist', { ...MAYA, jersey: '7' });
+    await openLog(page, isTablet);
+    await getLogRows(page, 'Corrected: #12').click();
+    await getButton(page, 'Void this play').click();
+    await getButton(page, 'Void the assist').waitFor();
+  }),
+  {
+    name: 'late-starters',
+    login: LOGIN,
+    minTargetSize: CONSOLE_TARGET_SIZE,
+    path: async ({ user }) => `/score/${(await createGameScenario(user)).game.id}`,
+    async interact({ page, user }) {
+      await page.getByRole('checkbox', { name: /^#5 / }).tap();
+      await sendPlays(user, getGameId(page), [{ type: 'period_end', period: 1, clockSec: 480 }]);
+      await getButton(page, 'Add them').waitFor();
+    },
+  },
   defineConsoleScreen('sync-offline', async ({ page }) => {
     await disconnectApi(page);
     await recordStat(page, 'Steal', MAYA);
